@@ -1,0 +1,4 @@
+require("./scripts/polyfillNode20");
+const { getDefaultConfig } = require("@react-native/metro-config");
+
+module.exports = getDefaultConfig(__dirname);
