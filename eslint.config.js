@@ -26,7 +26,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const leafZones = [...LEAF_DIRECTORIES, "types"].map(directory => ({
   target: `./src/${directory}`,
   from: "./src",
-  except: [`./${directory}`, "./types"],
+  except: [...new Set([`./${directory}`, "./types"])],
 }));
 const otherZones = [
   { target: ["./src", "./index.js"], from: ["./dev", "./test", "./scripts"] },
