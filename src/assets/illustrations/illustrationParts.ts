@@ -31,7 +31,7 @@ export const stars: EmblemShape = {
 export const ground: EmblemShape = { d: "M0 136Q70 122 160 134V160H0Z", fill: palette.ground };
 
 export const framingPines: EmblemShape = {
-  d: drawPines([17, 140, 62], [32, 138, 36], [144, 140, 54], [131, 138, 30]),
+  d: drawPines([17, 146, 68], [32, 140, 38], [144, 144, 58], [131, 138, 30]),
   fill: palette.ground,
 };
 
