@@ -35,9 +35,11 @@ export function layoutRoute(encodedRoute: string, box: RouteBox): RouteLayout {
   const projectedPoints = projectRoute(encodedRoute);
   const { width, height } = getBounds(projectedPoints);
   const isSchematic = !(width > 0 || height > 0);
+  // Simplifying first bounds the cost of the rotation search.
+  const tolerance = (SIMPLIFY_TOLERANCE_PT * Math.max(width, height)) / box.width;
   const points = isSchematic
     ? createSchematicPoints(box)
-    : simplify(fitPoints(projectedPoints, box), SIMPLIFY_TOLERANCE_PT);
+    : fitPoints(simplify(projectedPoints, tolerance), box);
 
   let length = 0;
   const distances = points.map((point, index) => {
