@@ -1,0 +1,3 @@
+import type { SceneRegistry } from "../../../types/scene";
+
+export const eastScenes: SceneRegistry = {};

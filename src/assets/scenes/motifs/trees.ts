@@ -1,0 +1,52 @@
+import type { Shape } from "../../../types/scene";
+import { createLobes, createRosette, drawPath, drawStrokes } from "../kit";
+import { parseLine } from "../kit/geometry";
+import type { Random } from "../kit/random";
+
+/** A bald cypress, with a flared base and a flat crown. */
+export function drawCypress(random: Random): Shape {
+  return [
+    ...drawPath("-10,2 Q-2,-8 -1.5,-40 -1,-90 1,-90 2,-40 Q3,-8 10,2"),
+    ...drawStrokes("0,-58 -20,-72 M0,-66 20,-80 M0,-48 15,-59", 2, 1),
+    ...parseLine("0,-94 -12,-86 19,-82 -21,-73 16,-61").map(center =>
+      createLobes(random, center, random(13, 19), 5.5),
+    ),
+  ];
+}
+
+/** A red mangrove on its arched roots. */
+export function drawMangrove(random: Random): Shape {
+  return [
+    ...drawStrokes(
+      "0,-34 Q-36,-34 -44,2 M0,-28 Q-20,-22 -22,2 M0,-50 -3,2 M0,-30 Q18,-24 18,2 M0,-36 Q36,-34 42,2 M-26,-26 Q-52,-22 -58,2 M0,-34 -26,-60 M0,-34 28,-60",
+      4,
+      2,
+    ),
+    ...parseLine("-38,-62 0,-78 38,-64 0,-60").map(center =>
+      createLobes(random, center, random(28, 36), 20),
+    ),
+  ];
+}
+
+/** An agave with its flower stalk. */
+export function drawAgave(random: Random): Shape {
+  return [
+    createRosette(random, [0, -4], 24, 15),
+    ...drawStrokes(
+      "0,0 Q2,-50 0,-98 M1,-58 Q8,-58 13,-64 M1,-66 Q-7,-66 -12,-72 M1,-75 Q7,-75 10,-81 M0,-83 Q-5,-83 -8,-89",
+      2.4,
+      1,
+    ),
+    ...parseLine("13,-66 -12,-74 10,-83 -8,-91 0,-99").map(center =>
+      createLobes(random, center, 5.5, 2.8),
+    ),
+  ];
+}
+
+export function drawOcotillo(): Shape {
+  return drawStrokes(
+    "0,4 Q-10,-40 -38,-74 M0,4 Q-4,-50 -22,-92 M0,4 Q2,-50 -5,-100 M0,4 Q4,-50 15,-96 M0,4 Q12,-44 31,-84 M0,4 Q18,-32 42,-58",
+    3,
+    1,
+  );
+}

@@ -1,0 +1,84 @@
+import { type ReactNode, useMemo } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ARTBOARD_HEIGHT, ARTBOARD_WIDTH } from "../../assets/scenes/artboard";
+import { getScene } from "../../assets/scenes/getScene";
+import { createLayer } from "../../assets/scenes/kit";
+import { useMotion } from "../../theme/MotionContext";
+import { darkTheme } from "../../theme/themes";
+import type { HexColor, HikerPose } from "../../types/scene";
+import { Artwork } from "./Artwork";
+import { composeBackdrop } from "./composition";
+import { BANK_SHAPE, TRAIL_SHAPE } from "./ground";
+import { ScrollingArtwork } from "./ScrollingArtwork";
+import { WALK_SPEED_PT_PER_SEC } from "./skeleton";
+import { TrailHiker } from "./TrailHiker";
+import { warmScene } from "./warmScene";
+
+const DEFAULT_OVERLAY_HEIGHT = 270;
+const CLOUD_SPEED_PT_PER_SEC = 1.6;
+const BANK_SPEED_PT_PER_SEC = 6;
+/** Each step redraws the backdrop, and is small enough not to be seen as a jump. */
+const WARMTH_STEP_COUNT = 20;
+const GROUND_COLOR = darkTheme.colors.background as HexColor;
+const TRAIL_LAYER = createLayer(GROUND_COLOR, TRAIL_SHAPE);
+
+interface LivingSceneProps {
+  parkId: string;
+  height: number;
+  /** The height, from the top, within which white text has AA contrast. */
+  overlayHeight?: number;
+  pose: HikerPose;
+  /** The elapsed fraction of the session, from 0 to 1. */
+  progress: number;
+  children?: ReactNode;
+}
+
+/** The animated landscape of a session, on the dark page color, with `children` laid over it. */
+export function LivingScene({
+  parkId,
+  height,
+  overlayHeight = DEFAULT_OVERLAY_HEIGHT,
+  pose,
+  progress,
+  children,
+}: LivingSceneProps) {
+  const { width } = useWindowDimensions();
+  const { canLoop } = useMotion();
+  const scene = getScene(parkId);
+  const warmth = Math.round(progress * WARMTH_STEP_COUNT) / WARMTH_STEP_COUNT;
+  const { viewBox, sky, land } = useMemo(
+    () => composeBackdrop(warmScene(scene, warmth), { width, height, overlayHeight }),
+    [scene, warmth, width, height, overlayHeight],
+  );
+  const bank = useMemo(() => createLayer(GROUND_COLOR, scene.foreground, BANK_SHAPE), [scene]);
+  const scale = width / ARTBOARD_WIDTH;
+  const nearProps = {
+    scale,
+    originY: ARTBOARD_HEIGHT - viewBox.height,
+    isMoving: canLoop && pose === "walking",
+  };
+
+  return (
+    <View style={[styles.frame, { width, height }]}>
+      <Artwork viewBox={viewBox} layers={sky} />
+      {scene.clouds && (
+        <ScrollingArtwork
+          layer={scene.clouds}
+          scale={scale}
+          originY={viewBox.y}
+          speedPtPerSec={CLOUD_SPEED_PT_PER_SEC}
+          isMoving={canLoop}
+        />
+      )}
+      <Artwork viewBox={viewBox} layers={land} />
+      <ScrollingArtwork layer={bank} speedPtPerSec={BANK_SPEED_PT_PER_SEC} {...nearProps} />
+      <ScrollingArtwork layer={TRAIL_LAYER} speedPtPerSec={WALK_SPEED_PT_PER_SEC} {...nearProps} />
+      <TrailHiker pose={pose} sceneWidth={width} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden" },
+});
