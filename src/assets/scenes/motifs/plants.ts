@@ -1,5 +1,5 @@
 import type { Shape } from "../../../types/scene";
-import { createLobes, createRosette, drawPath, drawStrokes } from "../kit";
+import { createEllipse, createLobes, createRosette, drawPath, drawStrokes } from "../kit";
 import { parseLine } from "../kit/geometry";
 import type { Random } from "../kit/random";
 
@@ -49,4 +49,32 @@ export function drawOcotillo(): Shape {
     3,
     1,
   );
+}
+
+export function drawTreeFern(): Shape {
+  const fronds = parseLine("-46,14 -42,-8 -22,-26 6,-30 30,-20 46,-2 42,18").flatMap(([x, y]) => {
+    const spine = parseLine(`0,-68 Q${x * 0.4},${y * 0.5 - 88} ${x},${y - 68}`);
+    return spine.map((point, index) =>
+      createEllipse(point, 1.7, 6.5 - (5 * index) / spine.length, 4),
+    );
+  });
+  return [...drawStrokes("0,4 Q-3,-30 0,-72", 8, 5), ...fronds];
+}
+
+export function drawSilversword(random: Random): Shape {
+  return [createRosette(random, [0, -42], 62, 30)];
+}
+
+/** A trunk with a flared base, whose size scales its width. It extends past the top of a scene. */
+export function drawButtressedTrunk(): Shape {
+  return drawPath("-20,1 Q-7,-12 -6,-50 -4,-360 4,-360 6,-50 Q7,-12 20,1 Q0,4 -20,1");
+}
+
+export function drawCypressKnee(): Shape {
+  return drawPath("-40,0 Q-16,-20 -12,-90 Q0,-108 10,-90 Q16,-20 40,0");
+}
+
+/** A mass of foliage, whose position is its center. */
+export function drawCanopy(random: Random): Shape {
+  return [createLobes(random, [0, -20], 110, 80)];
 }
