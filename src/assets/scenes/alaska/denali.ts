@@ -6,12 +6,12 @@ import {
   drawCloud,
   drawConifer,
   drawFacets,
+  drawForest,
   drawPath,
   drawRidge,
   drawStrokes,
   drawWisps,
   placeMotifs,
-  scatterAlong,
 } from "../kit";
 import { drawCaribou } from "../motifs/animals";
 
@@ -31,14 +31,14 @@ export function createDenaliScene(): Scene {
         ["#FFEBDD", "#F2A5A4", 150],
         clipLeft(massif, "178,40 186,70 170,88 184,108 160,130 168,170", 1.2),
         drawPath(
-          "214,60 232,52 238,76 226,92 242,118 222,150 206,156 216,118 202,92 M272,84 284,108 276,122 292,150 262,152 266,118 256,100 M326,116 352,112 346,132 356,152 322,152 334,134",
+          "214,60 232,52 236,72 224,88 228,104 206,132 212,102 204,88 M272,84 280,104 272,116 276,134 254,156 262,120 258,104 M326,116 352,112 344,128 328,146 332,128 M182,46 194,47 200,58 190,56",
           0.8,
         ),
       ),
       createLayer(
         "#9C8FC2",
         drawPath(
-          "136,72 142,94 128,110 134,132 112,152 120,126 116,110 131,92 M84,100 92,120 80,134 84,152 66,152 72,132 82,118 M158,62 164,80 154,98 158,114 144,128 147,98 156,80",
+          "136,74 142,94 132,108 136,124 112,152 124,122 122,108 134,92 M84,102 92,120 84,132 66,152 82,120 M160,66 164,82 156,98 144,122 150,96 158,82",
           1,
         ),
       ),
@@ -57,9 +57,9 @@ export function createDenaliScene(): Scene {
       ),
       createLayer(
         "#3D1B2D",
-        scatterAlong(drawConifer, "0,216 110,222", 12, 26),
-        placeMotifs(drawCaribou, "286,208,-32"),
-        scatterAlong(drawConifer, "326,214 400,212", 8, 24),
+        drawForest(drawConifer, "0,214 70,222 126,242", 16, 26),
+        placeMotifs(drawCaribou, "274,208,-36"),
+        drawForest(drawConifer, "250,244 330,222 400,212", 14, 22),
       ),
     ],
     foreground: placeMotifs(drawConifer, "16,238,76 36,238,48 384,236,62"),

@@ -3,6 +3,7 @@ import {
   createDetail,
   createLayer,
   drawBoulder,
+  drawConifer,
   drawFarConifer,
   drawForest,
   drawPath,
@@ -11,7 +12,6 @@ import {
   drawWisps,
   placeMotifs,
 } from "../kit";
-import { drawCaribou } from "../motifs/animals";
 
 /** The granite spires of the Arrigetch Peaks under the midnight sun. */
 export function createGatesOfTheArcticScene(): Scene {
@@ -53,16 +53,24 @@ export function createGatesOfTheArcticScene(): Scene {
       ),
       createLayer("#8E9A55", drawRidge("0,186 200,180 400,186", 0.4)),
       createLayer(
-        "#FBE7B0",
+        ["#FFEDB8", "#8FC4BC"],
         drawStrokes("214,181 C190,188 240,192 208,202 C170,212 226,222 190,244", 1, 16),
         drawStrokes("214,200 C250,210 226,222 252,242", 1, 5),
       ),
       createLayer(
         "#4F6B47",
-        drawRidge("0,150 Q70,180 130,192 Q160,200 176,222 180,260", 0.6),
-        drawRidge("250,260 256,214 Q290,190 330,182 Q370,170 400,152", 0.6),
+        drawPath(
+          "0,150 Q70,180 130,190 Q160,196 180,204 Q130,216 120,260 0,260 M400,152 Q350,176 300,186 Q270,194 252,204 Q290,218 300,260 400,260",
+          0.6,
+        ),
       ),
-      createDetail("#C0863F", drawWisps("50,188,36,2 104,202,36,2 340,194,42,2 296,208,24,2")),
+      createDetail(
+        "#7F8A48",
+        drawPath(
+          "0,150 Q70,180 130,190 Q70,190 0,166 M400,152 Q350,176 300,186 Q356,186 400,168",
+          0.6,
+        ),
+      ),
       createLayer(
         "#27443B",
         drawForest(drawFarConifer, "0,200 Q80,210 160,238", 26, 15),
@@ -71,7 +79,7 @@ export function createGatesOfTheArcticScene(): Scene {
     ],
     foreground: [
       ...placeMotifs(drawBoulder, "30,236,18 58,238,9"),
-      ...placeMotifs(drawCaribou, "356,233,-42"),
+      ...placeMotifs(drawConifer, "384,236,64"),
     ],
   };
 }

@@ -32,14 +32,14 @@ export function createGlacierBayScene(): Scene {
     clouds: createDetail("#FFFFFF59", placeMotifs(drawCloud, "60,56,80 330,48,-76")),
     layers: [
       createLayer("#86A9CC", drawRidge(skyline)),
-      createLayer("#F4F8FB", drawFacets(skyline, "right", 128)),
+      createLayer("#F4F8FB", drawFacets(skyline, "right", 150)),
       createLayer(
         "#C9E2EE",
-        drawPath("60,160 Q140,112 196,108 Q222,104 232,96 Q246,112 280,120 340,160"),
+        drawPath("50,160 Q110,120 170,114 Q200,110 214,102 Q250,116 290,120 350,160", 0.8),
       ),
       createDetail(
         "#7593B0",
-        drawStrokes("230,100 Q210,116 150,132 M234,102 Q236,116 224,132", 0.4, 2.6),
+        drawStrokes("212,106 Q196,120 150,134 M218,107 Q226,120 222,134", 0.3, 1.8),
       ),
       createLayer(
         "#35586F",

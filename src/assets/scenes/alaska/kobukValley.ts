@@ -1,19 +1,17 @@
 import type { Scene } from "../../../types/scene";
 import {
-  clipAbove,
   createDetail,
   createLayer,
   drawCloud,
   drawConifer,
   drawFacets,
-  drawFarBroadleaf,
   drawFarConifer,
   drawForest,
   drawPath,
   drawRidge,
   drawStrokes,
+  drawWisps,
   placeMotifs,
-  scatterAlong,
 } from "../kit";
 import { drawCaribou } from "../motifs/animals";
 
@@ -26,43 +24,34 @@ export function createKobukValleyScene(): Scene {
     clouds: createDetail("#FFE9D059", placeMotifs(drawCloud, "96,62,96 352,50,-54")),
     layers: [
       createLayer(["#8A85B2", "#DDB9B0", 150], drawRidge(skyline)),
-      createLayer("#FBE6DE", clipAbove(drawFacets(skyline, "right", 140), "0,116 400,114", 2)),
-      createLayer("#6C7880", drawForest(drawFarConifer, "0,144 200,140 400,146", 90, 10)),
-      createDetail("#E3AA45", scatterAlong(drawFarBroadleaf, "0,150 400,152", 50, 6)),
+      createDetail("#F6D5CB99", drawFacets(skyline, "right", 138)),
+      createLayer("#7A7F8C", drawForest(drawFarConifer, "0,140 200,136 400,142", 90, 9)),
       createLayer(
-        "#F8D79C",
-        drawRidge("0,160 Q50,142 96,146 Q170,166 250,156 Q300,138 330,142 Q370,152 400,154", 0),
+        "#FBE0AC",
+        drawRidge("0,156 Q50,150 86,138 Q160,156 250,150 Q300,146 334,136 Q370,148 400,150", 0),
       ),
       createLayer(
-        "#CE9A7C",
+        "#DDAE8C",
         drawPath(
-          "0,160 Q50,142 96,146 Q76,158 104,176 0,180 M250,156 Q300,138 330,142 Q310,154 334,176 250,176",
+          "0,156 Q50,150 86,138 C70,152 110,160 60,178 0,182 M262,149 Q300,146 334,136 C318,148 346,156 312,166 Q290,160 262,149",
         ),
       ),
-      createLayer(
-        ["#FBCB7C", "#E39A52"],
-        drawRidge("0,196 Q80,176 150,164 Q190,158 220,166 Q310,186 400,178", 0),
-      ),
-      createLayer(
-        "#B26F58",
-        drawPath("0,196 Q80,176 150,164 Q172,160 188,161 C140,178 200,196 130,226 0,240"),
-      ),
+      createLayer(["#FBC674", "#E39A52"], drawRidge("0,200 Q110,192 170,166 Q290,194 400,176", 0)),
+      createLayer("#B26F58", drawPath("0,200 Q110,192 170,166 C150,186 216,198 150,240 0,240")),
       createDetail(
         "#B9744A66",
         drawStrokes(
-          "230,184 Q270,196 330,194 M214,194 Q260,208 340,204 M206,206 Q240,216 290,215",
+          "214,204 Q270,216 340,206 M206,212 Q250,224 310,217 M280,198 Q330,202 380,193",
           1.2,
           0.2,
         ),
       ),
+      createDetail("#B26F5873", drawWisps("222,194,30,1.6 282,192,22,1.3")),
       createLayer(
         "#43262E",
-        placeMotifs(
-          drawCaribou,
-          "214,166,36 168,163,27 134,168,24 104,174,21 80,179,17 262,176,29",
-        ),
+        placeMotifs(drawCaribou, "234,194,56 292,191,38 168,169,32 128,183,26 92,192,22"),
       ),
-      createLayer("#7E483F", drawRidge("0,218 Q90,206 180,226 Q300,232 400,206", 0)),
+      createLayer("#7E483F", drawRidge("0,218 Q90,210 180,230 Q300,234 400,212", 0)),
     ],
     foreground: placeMotifs(drawConifer, "14,238,70 34,238,44 366,236,42 386,236,72"),
   };

@@ -1,11 +1,11 @@
 import type { Scene } from "../../../types/scene";
 import {
   clipAbove,
+  clipBelow,
   clipLeft,
   createDetail,
   createLayer,
   drawBoxes,
-  drawBroadleaf,
   drawCloud,
   drawConifer,
   drawFacets,
@@ -17,10 +17,11 @@ import {
   drawRipple,
   drawStrokes,
   placeMotifs,
-  scatterAlong,
+  reflectShape,
   scatterWithin,
 } from "../kit";
 import { repeatShape } from "../motifs/architecture";
+import { drawCanopy, drawFoliage } from "../motifs/plants";
 
 /** A floatplane over turquoise water, with Redoubt Volcano and a log cabin. */
 export function createLakeClarkScene(): Scene {
@@ -30,14 +31,12 @@ export function createLakeClarkScene(): Scene {
   );
   return {
     sky: ["#143556", "#3B7FB0", "#A9D6E2", "#F2F2DA"],
-    clouds: createDetail(
-      "#FFFFFF80",
-      drawPath(
-        "200,64 C190,50 206,48 208,40 C216,28 236,36 248,30 Q280,26 300,34 Q262,36 246,44 Q218,46 206,64",
-      ),
-      placeMotifs(drawCloud, "340,80,-70"),
-    ),
+    clouds: createDetail("#FFFFFF80", placeMotifs(drawCloud, "330,82,-76 50,54,60")),
     layers: [
+      createDetail(
+        ["#FFFFFF40", "#FFFFFFCC"],
+        placeMotifs(drawCanopy, "200,64,6 204,56,8 214,50,10 232,46,10 250,45,6"),
+      ),
       createLayer(["#6686B3", "#A6C6D2", 165], volcano),
       createLayer(
         "#C3D6EE",
@@ -69,11 +68,12 @@ export function createLakeClarkScene(): Scene {
       ),
       createLayer("#2F6866", drawForest(drawFarConifer, "0,160 200,172 400,160", 80, 9)),
       createLayer(["#6FE0D6", "#13909F"], drawPlane(172)),
+      createDetail("#F2FFFA40", clipBelow(reflectShape(volcano, 166, 0.5), "0,172 400,172")),
       createDetail("#E5FFFA80", scatterWithin(drawRipple, drawBoxes("20,176,260,52"), 20, 36)),
-      createLayer("#E8AE38", scatterAlong(drawBroadleaf, "300,200 400,196", 7, 44)),
+      createLayer("#E8AE38", drawFoliage("300,204 306,176 330,166 360,174 400,160 400,204")),
       createLayer(
         "#1C4A47",
-        drawPath("226,216 Q270,200 330,198 400,194 400,250 280,250"),
+        drawPath("190,244 Q236,232 240,216 Q256,204 330,198 400,194 400,250", 0.8),
         placeMotifs(drawConifer, "268,208,44 332,204,62 352,204,46"),
       ),
       createLayer("#9A5C34", drawPath("278,210 278,195 296,184 314,195 314,210")),
@@ -81,7 +81,7 @@ export function createLakeClarkScene(): Scene {
       createLayer(
         "#F6E6BC",
         drawStrokes("274,197 296,183 318,197", 2.4),
-        drawBoxes("292,197,7,13 304,198,6,5"),
+        drawBoxes("292,197,7,13 304,198,6,5 112,82.6,5,3.4 118,82.6,4,3.4"),
         drawStrokes("96,101 128,101 M104,101 108,92 M121,101 118,92", 1.8),
       ),
       createLayer(

@@ -1,16 +1,17 @@
 import type { Scene } from "../../../types/scene";
 import {
+  clipLeft,
   createDetail,
   createLayer,
   drawBoxes,
   drawCloud,
   drawConifer,
-  drawFacets,
-  drawFarBroadleaf,
   drawFarConifer,
   drawForest,
   drawPath,
   drawRidge,
+  drawRipple,
+  drawShrub,
   drawStrokes,
   placeMotifs,
   scatterWithin,
@@ -28,18 +29,30 @@ export function createWrangellStEliasScene(): Scene {
     clouds: createDetail("#FFF1E059", placeMotifs(drawCloud, "320,52,-84 40,56,56")),
     layers: [
       createLayer(["#93A8CE", "#C6CEDC", 160], drawRidge(skyline)),
-      createLayer("#FFF5E8", drawFacets(skyline, "left", 140)),
+      createLayer(
+        "#FFF5E8",
+        clipLeft(drawRidge(skyline), "130,46 126,74 140,92 124,112 132,150", 1.2),
+        drawPath("158,66 166,90 160,104 174,140 150,140 148,96 M196,96 240,86 230,130 200,140", 1),
+      ),
+      createDetail(
+        "#B7C4DF",
+        drawPath(
+          "104,56 106,82 92,104 96,132 78,140 80,104 96,82 M30,92 42,112 38,134 58,140 60,98",
+          1,
+        ),
+      ),
       createLayer("#7385A0", drawRidge("0,146 40,132 90,150 150,140 220,160")),
       createLayer("#D5E3EA", drawRidge("0,166 Q80,156 200,164", 0.5)),
-      createDetail("#8A8791", drawStrokes("90,161 Q50,172 0,180 M120,162 Q90,180 10,200", 1, 7)),
+      createDetail("#A9B9CB", scatterWithin(drawRipple, drawBoxes("0,166,160,44"), 22, 30)),
+      createLayer("#8A8288", drawRidge("0,190 24,178 44,188 70,176 100,188 140,178 170,190", 1)),
       createLayer(
         ["#5C7F5A", "#284A40"],
         drawForest(drawFarConifer, "0,222 90,206 170,160 260,104 320,88 400,62", 64, 14),
       ),
-      createDetail(
-        "#D9A93F",
-        scatterWithin(drawFarBroadleaf, drawPath("296,120 400,84 400,210 290,210"), 44, 8),
-      ),
+      createDetail("#C9A544", placeMotifs(drawShrub, "300,122,11 316,118,8 356,106,12 388,98,9")),
+      createLayer("#2F5745", drawForest(drawFarConifer, "240,146 300,134 400,104", 24, 17)),
+      createDetail("#D9A93F", placeMotifs(drawShrub, "300,184,15 342,174,18 364,168,11")),
+      createLayer("#24473C", drawForest(drawConifer, "250,204 320,188 400,166", 16, 26)),
       createLayer(
         "#7A2626",
         drawPath(
@@ -52,7 +65,6 @@ export function createWrangellStEliasScene(): Scene {
         drawPath(
           "245,64 272,68 285,81 258,76 M224,93 254,96 270,108 240,104 M201,118 244,121 264,134 220,130 M174,145 232,148 254,161 196,158 M142,174 212,177 238,191 168,188",
         ),
-        drawStrokes("98,216 98,160 M108,216 108,170", 3),
       ),
       createLayer(
         "#FBEBD2",

@@ -1,6 +1,5 @@
 import type { Scene } from "../../../types/scene";
 import {
-  clipBelow,
   createDetail,
   createGlow,
   createLayer,
@@ -10,11 +9,12 @@ import {
   drawGrass,
   drawPath,
   drawPlane,
+  drawRipple,
   drawShrub,
   drawStreak,
   drawStrokes,
+  drawWisps,
   placeMotifs,
-  reflectShape,
   scatterAlong,
   scatterWithin,
 } from "../kit";
@@ -36,7 +36,11 @@ export function createCongareeScene(): Scene {
       createGlow("#F4F7B8B3", 204, 140, 100),
       createLayer("#5E9478", farTrunks, drawForest(drawShrub, "0,164 400,164", 24, 9)),
       createLayer(["#A9CB8C", "#123C3E", 226], drawPlane(168)),
-      createDetail("#0F333559", reflectShape(clipBelow(trunks, "0,110 400,110"), 196, 0.6)),
+      createDetail(
+        "#CFE8A84D",
+        drawWisps("84,208,44,1 300,212,50,1 148,187,26,0.7 352,191,28,0.7 30,189,28,0.7"),
+        scatterWithin(drawRipple, drawBoxes("0,174,400,54"), 26, 26),
+      ),
       createLayer(
         "#1C4744",
         trunks,
@@ -60,8 +64,8 @@ export function createCongareeScene(): Scene {
       ),
       createLayer(
         "#123838",
-        drawBoxes("0,-420,400,440"),
-        scatterAlong(drawCanopy, "0,34 100,44 200,20 300,44 400,34", 16, 30),
+        drawBoxes("0,-420,400,456"),
+        scatterAlong(drawCanopy, "0,34 100,44 200,26 300,44 400,34", 26, 24),
       ),
       createDetail(
         "#6F9C7C99",

@@ -1,11 +1,10 @@
 import type { Scene } from "../../../types/scene";
 import {
+  clipAbove,
   createDetail,
   createLayer,
   drawBoulder,
   drawBoxes,
-  drawBroadleaf,
-  drawCloud,
   drawForest,
   drawPath,
   drawPlane,
@@ -14,60 +13,86 @@ import {
   drawShrub,
   drawStrata,
   drawStreak,
+  drawStrokes,
   drawWisps,
   placeMotifs,
   scatterAlong,
   scatterWithin,
 } from "../kit";
+import { drawFoliage } from "../motifs/plants";
 
 /** Brandywine Falls fanning over shale ledges in autumn. */
 export function createCuyahogaValleyScene(): Scene {
   const falls = drawPath(
-    "176,104 232,104 238,124 246,128 250,148 260,154 264,176 274,182 278,202 138,202 142,182 150,176 154,154 164,148 166,128 174,122",
-    0.4,
+    "192,98 232,100 Q238,104 238,118 Q250,122 252,144 Q266,152 268,172 Q280,182 282,204 134,204 Q136,184 150,176 Q152,158 166,148 Q168,126 184,118 Q184,102 192,98",
+    0.5,
   );
-  const gorge = drawRidge("0,92 90,98 170,106 236,106 320,96 400,92", 0.7);
+  const cliff = drawRidge("0,96 120,92 190,99 236,101 300,90 400,92", 0.7);
+  const walls = drawPath(
+    "0,70 100,74 150,96 158,110 140,116 144,130 122,138 124,158 102,168 104,190 84,206 0,214 M400,70 314,72 266,94 262,108 282,116 280,134 300,144 298,166 318,178 322,206 400,214",
+    1,
+  );
   return {
-    sky: ["#23304F", "#5A7396", "#F2D3A8", "#FFE9B8"],
-    clouds: createDetail("#FFEBD059", placeMotifs(drawCloud, "200,50,84")),
+    sky: ["#23304F", "#5F7899", "#FBDDA8", "#FFE9B8"],
+    sun: { x: 208, y: 72, radius: 11, color: "#FFF8DE" },
     layers: [
-      createLayer("#E9B56E", drawForest(drawBroadleaf, "0,108 400,108", 22, 40)),
-      createLayer(["#6E4C44", "#33303A", 200], gorge),
+      createLayer("#EDB877", drawForest(drawShrub, "100,84 200,98 320,82", 16, 13)),
+      createLayer(["#94694F", "#4B4650", 200], cliff),
       createDetail(
-        "#B98A6266",
-        drawStrata(gorge, "112,2.5 124,1.5 134,2 148,2.5 160,1.5 174,2 186,1.5"),
+        "#3D2F3659",
+        drawStrata(cliff, "108,4 122,2 134,2 148,2.5 162,1.5 176,2 188,1.5"),
       ),
-      createLayer(["#FFFFFF", "#A9D2DC"], falls),
+      createLayer(["#FFFDF4", "#B2D6DE"], falls),
       createLayer(
-        "#5F8A9CA6",
-        scatterAlong(drawStreak, "180,106 230,106", 9, 17),
-        scatterAlong(drawStreak, "168,127 244,127", 14, 20),
-        scatterAlong(drawStreak, "156,152 258,152", 19, 22),
-        scatterAlong(drawStreak, "144,179 272,179", 24, 18),
+        "#6F97A88C",
+        drawStrokes(
+          "196,104 Q190,112 190,126 M208,104 206,120 M222,104 Q228,112 228,126 M182,126 Q174,138 174,154 M198,128 Q192,142 192,160 M216,124 218,148 M236,128 Q242,140 241,156 M166,156 Q158,168 158,184 M182,160 Q176,176 176,196 M206,154 204,184 M228,156 Q233,172 232,192 M252,156 Q258,170 258,186 M150,184 146,200 M216,178 217,200 M268,182 272,200 M192,178 190,200",
+          2.8,
+          0.3,
+        ),
       ),
-      createDetail("#FFFFFF", drawWisps("205,128,42,1.8 207,153,55,2 208,180,68,2.2")),
-      createLayer(["#6FA6A8", "#1F4650"], drawPlane(202)),
+      createDetail(
+        "#7FA6B566",
+        scatterWithin(drawStreak, clipAbove(falls, "0,184 400,184"), 70, 15),
+      ),
+      createLayer(["#7FB0AC", "#1F4650"], drawPlane(202)),
       createLayer(
-        "#F4FCFA",
-        scatterAlong(drawShrub, "136,203 280,203", 16, 7),
-        drawWisps("208,210,66,1.2 220,218,40,1"),
+        "#F8FDFA",
+        scatterAlong(drawShrub, "132,203 284,203", 26, 6),
+        drawWisps("208,209,72,1.2 222,217,44,1 196,224,26,0.8"),
+      ),
+      createLayer("#43323A", walls),
+      createDetail(
+        "#8A5F4A99",
+        drawStrokes(
+          "70,112 156,109 M60,132 142,129 M40,158 122,157 M30,186 102,188 M340,110 264,107 M350,136 282,133 M370,166 300,165",
+          0.3,
+          2.6,
+        ),
       ),
       createLayer(
-        "#C9502C",
-        placeMotifs(drawBroadleaf, "112,116,74 304,112,80 20,112,76"),
-        scatterAlong(drawShrub, "0,150 70,170 110,200", 7, 22),
+        "#96342A",
+        drawFoliage(
+          "0,52 60,48 116,66 152,94 110,100 70,116 0,120 M400,50 340,46 296,64 264,92 306,98 344,114 400,118 M0,138 50,158 96,212 0,220 M400,134 360,154 320,208 400,220",
+        ),
       ),
       createLayer(
-        "#F0A232",
-        placeMotifs(drawBroadleaf, "64,124,84 354,124,90"),
-        scatterAlong(drawShrub, "306,200 350,166 400,150", 7, 20),
-        scatterWithin(drawRipple, drawBoxes("60,208,280,20"), 14, 8),
+        "#DD6A2B",
+        drawFoliage(
+          "0,52 60,48 110,66 140,86 96,82 60,92 0,84 M400,50 340,46 298,64 274,84 320,80 356,92 400,82 M0,138 46,156 72,186 0,172 M400,134 362,154 340,182 400,168",
+        ),
       ),
       createLayer(
-        "#2D2730",
-        placeMotifs(drawBoulder, "96,216,15 290,218,12 320,220,20 60,220,22"),
-        drawRidge("0,186 50,200 80,226 90,250"),
-        drawRidge("320,250 340,206 400,184"),
+        "#F8B545",
+        drawFoliage(
+          "30,52 62,49 104,66 66,66 M372,50 340,47 304,64 342,64 M6,140 40,154 14,154 M396,136 368,152 392,151",
+        ),
+        scatterWithin(drawRipple, drawBoxes("110,208,200,20"), 10, 7),
+      ),
+      createLayer(
+        "#2A2630",
+        drawRidge("0,204 70,210 130,232 280,234 340,212 400,204"),
+        placeMotifs(drawBoulder, "286,226,11 118,226,10"),
       ),
     ],
     foreground: placeMotifs(drawShrub, "16,238,24 386,236,22"),

@@ -6,13 +6,11 @@ import {
   drawBoxes,
   drawGlitter,
   drawGrass,
-  drawPalm,
   drawPath,
   drawPlane,
   drawShrub,
   drawWisps,
   placeMotifs,
-  reflectShape,
   scatterAlong,
 } from "../kit";
 import { drawEgret } from "../motifs/animals";
@@ -29,12 +27,7 @@ export function createEvergladesScene(): Scene {
     sun: { x: 220, y: 124, radius: 34, color: "#FFEDB0" },
     clouds: createDetail("#FFB98A73", drawWisps("90,86,80,3 130,96,50,2 320,72,70,2.5")),
     layers: [
-      createLayer(
-        "#B8636A",
-        hammocks,
-        placeMotifs(drawPalm, "62,156,36 82,156,-28"),
-        drawBoxes("0,156,400,6"),
-      ),
+      createLayer("#B8636A", hammocks, drawBoxes("0,156,400,6")),
       createLayer(["#FFCB80", "#8A4F72", 232], drawPlane(160)),
       createDetail("#FFF0BE", drawGlitter(220, 162, 214)),
       createLayer(
@@ -54,17 +47,13 @@ export function createEvergladesScene(): Scene {
         placeMotifs(drawCypress, "84,192,112 48,194,80"),
         placeMotifs(drawBird, "160,76,14 178,66,10 146,62,9"),
       ),
-      createDetail(
-        "#33293A4D",
-        reflectShape(placeMotifs(drawMangrove, "318,200,70 372,204,52"), 202, 0.4),
-      ),
+      createDetail("#FFE0A866", drawWisps("336,204,60,0.9 274,223,56,0.8")),
       createLayer("#4B3048", placeMotifs(drawEgret, "212,200,92"), drawWisps("212,201,24,1")),
       createLayer(
         "#263030",
         drawPath(
           "226,222 Q240,216 250,218 254,214 258,217 262,213 266,216 271,212 275,216 280,213 284,216 292,216 Q296,210 301,215 318,217 Q322,214 325,218 325,222",
         ),
-        scatterAlong(drawGrass, "0,232 110,236", 14, 26),
       ),
     ],
     foreground: placeMotifs(drawGrass, "12,238,58 34,238,40 368,234,36 390,234,56"),

@@ -13,15 +13,13 @@ import {
   drawShrub,
   drawStrokes,
   placeMotifs,
-  scatterWithin,
 } from "../kit";
 import { drawArches, repeatShape } from "../motifs/architecture";
+import { drawCanopy } from "../motifs/plants";
 
 /** The tiled dome of the Quapaw on Bathhouse Row, with steam and the mountain tower. */
 export function createHotSpringsScene(): Scene {
-  const steam = drawPath(
-    "84,214 C70,196 92,186 80,168 C74,154 88,146 86,132 C102,150 90,160 100,174 C110,190 94,198 104,214 M300,214 C290,198 308,190 300,174 C296,162 308,156 308,144 C320,160 310,168 318,180 C326,194 312,200 318,214",
-  );
+  const steam = placeMotifs(drawCanopy, "94,211,6 91,202,7 96,192,8 309,211,6 312,202,7 307,192,8");
   return {
     sky: ["#1B2B48", "#476A88", "#E2BFA6", "#FFE2B0"],
     sun: { x: 104, y: 92, radius: 12, color: "#FFF5DA" },
@@ -38,8 +36,15 @@ export function createHotSpringsScene(): Scene {
         drawForest(drawFarBroadleaf, "0,146 Q120,130 200,108 Q290,80 400,118", 64, 8),
       ),
       createDetail(
-        "#2F5F5099",
-        scatterWithin(drawShrub, drawPath("40,150 200,116 290,102 400,124 400,160"), 44, 6),
+        "#3A6B58",
+        drawForest(drawShrub, "0,160 Q140,146 240,128 Q320,120 400,140", 40, 8),
+      ),
+      createDetail(
+        ["#FFFFFF1A", "#FFFFFFB3"],
+        placeMotifs(
+          drawCanopy,
+          "142,158,11 136,144,12 144,128,13 258,158,10 264,144,11 256,130,12",
+        ),
       ),
       createLayer("#C9805A", drawBoxes("20,156,84,50 296,150,84,56")),
       createLayer(
@@ -81,8 +86,8 @@ export function createHotSpringsScene(): Scene {
       ),
       createLayer("#D9BE9A", drawPath("186,205 214,205 240,244 160,244")),
       createLayer("#4FB8B4", drawEllipses("94,216,24,4 309,216,22,4")),
-      createDetail(["#FFFFFF26", "#FFFFFFD9"], steam),
+      createDetail(["#FFFFFF59", "#FFFFFFE6"], steam),
     ],
-    foreground: placeMotifs(drawBroadleaf, "10,238,84 392,236,76"),
+    foreground: placeMotifs(drawBroadleaf, "6,238,60 396,236,56"),
   };
 }

@@ -6,6 +6,7 @@ import {
   drawBoxes,
   drawBroadleaf,
   drawForest,
+  drawGrass,
   drawPath,
   drawRidge,
   drawShrub,
@@ -17,8 +18,8 @@ import { drawBat } from "../motifs/animals";
 
 /** Daylight falling down the stairs of the Historic Entrance, seen from inside the cave. */
 export function createMammothCaveScene(): Scene {
-  const opening = "96,176 100,130 124,98 170,78 232,74 282,90 308,124 312,176";
-  const ceiling = (inner: string) => drawPath(`0,-420 400,-420 400,260 ${inner} 0,260`, 1.1);
+  const drawVault = (opening: string) =>
+    drawPath(`${opening} -40,260 -40,-420 440,-420 440,260`, 1.1);
   return {
     sky: ["#16141F", "#7DB58A", "#E4F2B4", "#FBFBD8"],
     layers: [
@@ -28,7 +29,19 @@ export function createMammothCaveScene(): Scene {
         placeMotifs(drawBroadleaf, "126,160,84 288,160,92"),
         drawForest(drawShrub, "90,146 200,150 320,144", 14, 10),
       ),
-      createLayer(["#8A8A5A", "#4A3A36", 220], drawRidge("0,160 150,158 210,148 270,158 400,160")),
+      createLayer(["#7F9455", "#4A3A36", 214], drawRidge("0,160 150,158 210,146 270,158 400,160")),
+      createLayer(
+        "#5A4A3A",
+        drawPath(
+          "90,160 130,164 160,180 176,196 150,230 90,230 M320,158 280,164 250,180 244,198 270,230 320,230",
+          1.4,
+        ),
+      ),
+      createDetail(
+        "#7FA85C",
+        scatterAlong(drawGrass, "100,162 130,165 168,186", 9, 11),
+        scatterAlong(drawGrass, "248,182 280,165 310,160", 9, 11),
+      ),
       createLayer("#F1DDA8", drawPath("204,146 222,146 226,176 244,226 170,226 198,176")),
       createLayer(
         "#7C6248",
@@ -41,26 +54,29 @@ export function createMammothCaveScene(): Scene {
           1.8,
         ),
       ),
-      createLayer("#A9794E", ceiling(`330,260 ${opening.split(" ").reverse().join(" ")} 84,260`)),
+      createLayer(
+        "#A9794E",
+        drawVault("330,260 312,176 308,124 282,90 232,74 170,78 124,98 100,130 96,176 84,260"),
+      ),
       createDetail(
         "#E8FAF0B3",
         drawStrokes("150,88 149,184 M154,86 154,180 M146,92 145,170", 1.4, 0.4),
       ),
       createLayer(
         "#6B4638",
-        ceiling(
+        drawVault(
           "320,260 326,190 332,130 322,110 304,104 298,78 262,70 250,60 170,62 152,72 114,78 106,100 84,112 76,170 96,200 120,260",
         ),
       ),
       createLayer(
         "#3F2B2F",
-        ceiling(
+        drawVault(
           "290,260 318,214 352,186 360,110 340,92 332,66 286,54 270,42 150,44 130,54 88,60 78,86 52,102 46,180 84,214 110,260",
         ),
       ),
       createLayer(
         "#241B25",
-        ceiling(
+        drawVault(
           "392,260 388,90 366,68 360,40 300,28 280,18 130,20 110,30 56,38 46,66 18,84 10,260",
         ),
       ),

@@ -3,17 +3,18 @@ import {
   createDetail,
   createLayer,
   drawBoxes,
-  drawBroadleaf,
   drawCloud,
   drawFarBroadleaf,
   drawForest,
   drawPath,
   drawPlane,
   drawRidge,
+  drawRipple,
   drawShrub,
   drawStrokes,
   drawWisps,
   placeMotifs,
+  scatterAlong,
   scatterWithin,
 } from "../kit";
 import { repeatShape } from "../motifs/architecture";
@@ -28,23 +29,29 @@ export function createNewRiverGorgeScene(): Scene {
     .join(" ");
   return {
     sky: ["#1A3048", "#4A7590", "#EBCBA4", "#FFEBC0"],
-    sun: { x: 200, y: 138, radius: 12, color: "#FFFAE2" },
+    sun: { x: 200, y: 136, radius: 12, color: "#FFFAE2" },
     clouds: createDetail("#FFEFD266", placeMotifs(drawCloud, "96,60,96 316,54,-76")),
     layers: [
       createLayer(
         ["#9DB5A8", "#EBE4C4", 186],
         drawRidge("0,110 Q110,120 200,160 Q280,124 400,112", 0.6),
       ),
+      createLayer(["#FFF0C8", "#6FAAA0", 236], drawPlane(182)),
       createLayer(
-        ["#62947F", "#C4D4B4", 200],
-        drawForest(drawFarBroadleaf, "0,104 Q120,136 214,184 Q290,146 400,110", 70, 5),
+        ["#6F9E86", "#8FB498", 200],
+        drawPath("400,108 Q290,140 200,184 Q240,202 300,206 400,206"),
+        scatterAlong(drawFarBroadleaf, "204,180 Q290,140 400,108", 40, 5),
       ),
-      createLayer("#4F8A78", drawPlane(186)),
+      createDetail(
+        "#FFFBEA99",
+        drawWisps("170,170,70,4 256,176,56,3"),
+        scatterWithin(drawRipple, drawBoxes("160,200,100,34"), 16, 22),
+      ),
       createLayer(
-        "#F6EDCB",
-        drawStrokes("210,184 C176,192 232,200 204,212 Q176,224 200,246", 3, 44),
+        "#4C8269",
+        drawPath("0,108 Q110,146 206,200 Q170,210 100,214 0,214"),
+        scatterAlong(drawFarBroadleaf, "0,108 Q110,146 200,197", 40, 6),
       ),
-      createDetail("#FFFBEAA6", drawWisps("170,172,70,4 250,182,60,3")),
       createLayer(
         "#7A3524",
         drawBoxes(`0,88,400,3 0,95,400,1.4 ${piers}`),
@@ -54,24 +61,21 @@ export function createNewRiverGorgeScene(): Scene {
       ),
       createDetail("#F2B070", drawBoxes("0,87.4,400,1")),
       createLayer(
-        ["#2F6650", "#173F3A", 230],
-        drawForest(drawFarBroadleaf, "0,88 30,98 70,150 110,186 160,214 176,246", 44, 10),
-        drawForest(drawFarBroadleaf, "230,246 246,212 290,184 330,150 370,98 400,88", 44, 10),
-      ),
-      createLayer(
-        "#D8B98A",
-        drawPath("0,112 26,114 34,136 24,142 0,138 M400,114 374,116 366,136 380,142 400,138", 1),
+        "#2A5F4C",
+        drawForest(drawShrub, "0,90 30,102 70,154 110,190 140,220 150,246", 30, 9),
+        drawForest(drawShrub, "236,246 250,216 290,188 330,154 370,102 400,90", 32, 9),
       ),
       createDetail(
-        "#6E9A4E",
-        scatterWithin(
-          drawShrub,
-          drawPath("10,150 60,150 146,216 10,220 M390,150 340,152 258,216 390,220"),
-          44,
-          6,
-        ),
+        "#5C8F5280",
+        scatterAlong(drawShrub, "10,104 30,112 66,160 106,196 130,218", 16, 7),
+        scatterAlong(drawShrub, "260,218 294,194 334,160 372,112 396,102", 18, 7),
+      ),
+      createLayer(
+        "#183F3A",
+        drawForest(drawShrub, "0,150 50,186 110,244", 14, 14),
+        drawForest(drawShrub, "280,244 350,192 400,152", 14, 14),
       ),
     ],
-    foreground: placeMotifs(drawBroadleaf, "14,238,70 388,236,60"),
+    foreground: placeMotifs(drawShrub, "14,238,26 388,236,24"),
   };
 }

@@ -2,7 +2,6 @@ import type { Scene } from "../../../types/scene";
 import {
   createDetail,
   createLayer,
-  drawBroadleaf,
   drawCloud,
   drawFarBroadleaf,
   drawForest,
@@ -12,8 +11,9 @@ import {
   drawStrokes,
   drawWisps,
   placeMotifs,
-  scatterWithin,
+  scatterAlong,
 } from "../kit";
+import { drawFoliage } from "../motifs/plants";
 
 /** Skyline Drive and its stone wall, curving through autumn woods above the valley. */
 export function createShenandoahScene(): Scene {
@@ -39,13 +39,15 @@ export function createShenandoahScene(): Scene {
       ),
       createLayer("#A5452C", drawForest(drawFarBroadleaf, slope, 50, 12)),
       createLayer(
-        "#E07F2F",
-        scatterWithin(drawShrub, drawPath("110,198 250,146 400,106 400,190 200,220"), 60, 9),
+        "#D9702C",
+        drawForest(drawShrub, "70,214 170,178 250,152 330,126 400,114", 30, 10),
       ),
       createLayer(
-        "#F4BB45",
-        scatterWithin(drawShrub, drawPath("130,196 250,150 400,112 400,170 220,190"), 32, 8),
+        "#F2B040",
+        scatterAlong(drawShrub, "110,208 180,186 220,168", 9, 10),
+        scatterAlong(drawShrub, "270,156 330,138 400,128", 11, 11),
       ),
+      createLayer("#A5452C", drawForest(drawShrub, "240,176 300,166 400,150", 14, 12)),
       createLayer(
         "#45465A",
         drawPath(
@@ -71,10 +73,15 @@ export function createShenandoahScene(): Scene {
         "#6B2A28",
         drawForest(drawShrub, "0,216 70,218 120,244", 9, 16),
         drawForest(drawShrub, "284,244 316,212 400,196", 9, 18),
-        drawStrokes("326,216 324,160", 5, 2),
+        drawStrokes("326,216 324,150 M325,188 306,158 M325,180 344,156", 6, 2),
       ),
-      createLayer("#CE3F2A", placeMotifs(drawBroadleaf, "325,200,74")),
+      createLayer(
+        "#7E2324",
+        drawFoliage("284,156 290,126 318,104 350,116 366,146 346,164 310,166"),
+        placeMotifs(drawShrub, "276,158,13"),
+      ),
+      createLayer("#D8402C", drawFoliage("286,146 292,124 318,104 346,116 332,134 310,136")),
     ],
-    foreground: placeMotifs(drawBroadleaf, "14,238,84 392,236,62"),
+    foreground: placeMotifs(drawShrub, "14,238,28 390,236,24"),
   };
 }

@@ -11,7 +11,6 @@ import {
   drawPlane,
   drawRipple,
   drawStreak,
-  drawStrokes,
   placeMotifs,
   reflectShape,
   scatterAlong,
@@ -38,20 +37,17 @@ export function createVoyageursScene(): Scene {
         ),
       ),
       createLayer(
-        ["#46F2B000", "#6BFFC0D9"],
-        drawPath(
-          "0,50 C70,90 130,60 190,36 C260,10 330,60 400,30 400,104 C330,134 290,84 226,98 C190,106 250,128 196,136 C120,146 70,140 0,112",
-        ),
+        ["#46F2B000", "#6BFFC0CC"],
+        drawPath("0,20 400,20 400,84 C340,124 290,76 230,96 C160,122 90,150 0,104"),
       ),
       createDetail(
         ["#B8FFDF00", "#D2FFE6B3"],
-        scatterAlong(drawStreak, "0,62 60,80 130,88 200,80 240,48 300,56 350,66 400,56", 70, 52),
+        scatterAlong(drawStreak, "0,50 60,72 130,70 200,50 260,36 310,42 350,46 400,34", 60, 56),
       ),
       createLayer(
-        "#C4FFDF",
-        drawStrokes(
-          "0,112 C70,140 120,146 196,136 C250,128 190,106 226,98 C290,84 330,134 400,104",
-          1.6,
+        "#B8FFDF66",
+        drawPath(
+          "0,88 C90,132 160,108 230,84 C290,66 340,110 400,72 400,84 C340,124 290,76 230,96 C160,122 90,150 0,104",
         ),
       ),
       createLayer("#144650", drawForest(drawFarConifer, "0,166 400,166", 90, 9)),

@@ -24,13 +24,17 @@ export function createDryTortugasScene(): Scene {
     ...repeatShape(drawArches("312,162,3.6,7 312,173,3.6,7"), 4, -9, 4.2),
   ];
   return {
-    sky: ["#12335A", "#2F74A8", "#BFE0DC", "#FFF0CC"],
-    clouds: createLayer("#FFFFFF99", placeMotifs(drawCloud, "84,66,96 322,76,-76")),
+    sky: ["#12335A", "#3A78A8", "#FFE6BC", "#FFF0CC"],
+    sun: { x: 140, y: 84, radius: 12, color: "#FFF9E0" },
+    clouds: createLayer("#FFFFFF99", placeMotifs(drawCloud, "60,62,76 322,70,-86")),
     layers: [
       createLayer(["#1B7DB5", "#27C6C0", 190], drawPlane(100)),
       createLayer(
         "#84E8D6",
-        drawPath("14,172 Q60,116 200,114 Q340,116 388,172 Q350,236 200,236 Q50,236 14,172", 1),
+        drawPath(
+          "10,176 C10,140 70,136 100,122 Q200,108 290,120 Q350,116 400,120 400,150 Q370,160 386,186 C370,226 280,226 230,236 Q120,236 70,216 Q10,204 10,176",
+          1,
+        ),
         drawWisps("70,110,50,2.5 330,112,54,2.5"),
       ),
       createLayer(

@@ -1,5 +1,7 @@
 import type { Scene } from "../../../types/scene";
 import {
+  clipLeft,
+  clipRight,
   createDetail,
   createLayer,
   drawBoulder,
@@ -9,6 +11,7 @@ import {
   drawPath,
   drawRidge,
   drawShrub,
+  drawStrokes,
   drawWisps,
   placeMotifs,
   scatterWithin,
@@ -19,9 +22,10 @@ import { drawSilversword } from "../motifs/plants";
 export function createHaleakalaScene(): Scene {
   const rim = "0,96 36,104 74,126 104,132 140,152 220,160 268,146 300,122 330,118 366,100 400,104";
   const cones = drawPath(
-    "62,196 Q90,176 104,154 Q120,149 138,154 Q152,178 186,196 M226,178 Q244,166 252,152 Q262,149 272,152 Q280,168 302,178 M176,172 Q188,164 193,157 Q199,155 205,157 Q210,166 222,172",
+    "56,194 Q88,178 104,158 Q120,153 138,158 Q156,180 192,194 Q120,202 56,194 M222,176 Q242,166 252,154 Q262,151 272,154 Q282,168 306,177 Q262,182 222,176 M172,173 Q186,166 193,159 Q199,157 205,159 Q212,168 224,173",
+    0.4,
   );
-  const nearCone = drawPath("150,226 Q190,204 208,178 Q230,171 254,178 Q272,206 320,226");
+  const nearCone = drawPath("140,228 Q186,208 208,184 Q230,177 254,184 Q276,210 330,228", 0.4);
   return {
     sky: ["#1A1840", "#4B3479", "#E07F78", "#FFD58C"],
     sun: { x: 190, y: 116, radius: 16, color: "#FFF5D0" },
@@ -43,14 +47,23 @@ export function createHaleakalaScene(): Scene {
         ["#C97858", "#7A3A45"],
         drawRidge("0,168 Q100,174 200,168 Q300,176 400,164", 0.3),
       ),
-      createLayer("#7C3545", cones, nearCone),
+      createLayer(["#8F3A42", "#94504C"], cones),
       createLayer(
-        "#EE8F56",
-        drawPath(
-          "126,152 138,154 Q152,178 186,196 146,197 Q134,176 126,152 M226,178 Q244,166 252,152 258,151 Q256,168 248,179 M176,172 Q188,164 193,157 198,156 194,173 M150,226 Q190,204 208,178 224,179 Q220,208 200,228",
+        "#EE9860",
+        clipRight(clipLeft(cones, "170,150 172,200"), "128,154 134,176 150,200", 1),
+        clipLeft(clipRight(cones, "224,150 222,180"), "258,150 254,168 244,182", 1),
+      ),
+      createLayer(["#A8402F", "#5F2C3E"], nearCone),
+      createLayer(["#F59A58", "#B85A45"], clipLeft(nearCone, "222,178 214,204 192,230", 1)),
+      createDetail(
+        "#4A223859",
+        drawStrokes(
+          "232,190 232,220 M242,190 254,220 M250,190 276,218 M112,162 98,190 M120,162 118,192",
+          0.3,
+          2,
         ),
       ),
-      createLayer("#4A2238", drawEllipses("121,154,14,2.4 262,152,8,1.5 231,178,20,3.4")),
+      createLayer("#4A2238", drawEllipses("121,158,13,1.8 262,154,7,1.1 231,184,19,2.6")),
       createLayer(
         "#3F2038",
         drawRidge("0,204 Q70,204 150,224 Q260,232 320,212 Q360,202 400,200", 0.5),
@@ -60,7 +73,7 @@ export function createHaleakalaScene(): Scene {
         "#E9A6BE",
         scatterWithin(drawDot, drawPath("300,198 298,176 304,156 310,176 308,198"), 26, 2),
       ),
-      createLayer("#D3DDD9", placeMotifs(drawSilversword, "304,226,26 274,232,14 74,218,13")),
+      createLayer("#D3DDD9", placeMotifs(drawSilversword, "304,226,28 272,234,13")),
     ],
     foreground: placeMotifs(drawBoulder, "20,238,20 48,238,10 380,236,16"),
   };

@@ -8,77 +8,74 @@ import {
   drawEllipses,
   drawPath,
   drawRidge,
-  drawStrata,
-  drawStreak,
   drawStrokes,
+  drawWisps,
   placeMotifs,
-  scatterAlong,
   scatterWithin,
 } from "../kit";
-import { drawTreeFern } from "../motifs/plants";
+import { drawCanopy, drawTreeFern } from "../motifs/plants";
 
-/** The lava lake of Kīlauea lighting its plume at night, below Mauna Loa. */
+/** A lava fountain in the crater of Kīlauea lighting its plume, below Mauna Loa. */
 export function createHawaiiVolcanoesScene(): Scene {
-  const crater = drawPath(
-    "48,166 Q110,146 204,148 Q300,146 356,166 Q310,206 204,208 Q100,206 48,166",
-    0.6,
+  const farWall = drawRidge("0,150 50,144 96,148 150,142 250,144 300,140 350,148 400,144", 0.9);
+  const fountain = drawPath(
+    "184,190 Q196,176 195,150 200,158 Q200,136 205,116 Q211,134 210,152 216,142 Q214,174 228,190",
+    1.2,
+  );
+  const plume = placeMotifs(
+    drawCanopy,
+    "206,156,20 198,132,24 212,112,30 230,90,34 262,74,32 298,66,24 328,62,14",
   );
   return {
-    sky: ["#0C0D24", "#1F1A42", "#53284F", "#A63E45"],
+    sky: ["#0C0D24", "#211A46", "#5E2B55", "#B8464A"],
     hasStars: true,
     layers: [
-      createLayer("#33203F", drawRidge("0,132 Q70,106 130,108 Q240,118 400,146", 0)),
-      createGlow("#FF6A2BB3", 204, 150, 140),
+      createLayer("#3A2346", drawRidge("0,124 Q60,100 116,102 Q240,116 400,142", 0)),
+      createLayer(["#5A2C55", "#F0702F", 160], plume),
       createLayer(
-        ["#8C3A5A33", "#FFA23F", 170],
-        drawPath(
-          "180,176 C186,150 160,140 170,122 C152,108 164,86 184,86 C180,64 204,52 224,58 C236,38 270,40 280,52 C306,46 326,62 316,76 C312,92 290,94 280,92 C280,110 262,118 250,116 C254,134 232,140 228,176",
-        ),
+        ["#B8484C80", "#FFB347", 160],
+        placeMotifs(drawCanopy, "206,158,14 202,136,15 212,118,19 226,100,20 250,86,15"),
       ),
+      createLayer(["#47203A", "#B83A2B", 186], farWall),
       createDetail(
-        ["#FF8A3C22", "#FFD36B", 170],
+        "#2A142C80",
         drawPath(
-          "194,176 C198,152 180,142 190,128 C180,112 196,100 208,104 C208,84 232,76 244,84 C262,78 268,98 250,104 C244,118 232,120 228,122 C234,140 214,146 216,176",
+          "0,150 50,144 62,160 54,190 0,200 M96,148 110,147 104,166 112,186 88,186 M144,143 152,143 148,164 154,182 138,182 M262,143 272,142 278,182 260,182 266,162 M300,140 318,143 324,188 304,186 308,164 M350,148 400,144 400,200 344,190",
+          1.2,
         ),
+        drawWisps("120,158,50,1 280,166,56,1 160,172,40,0.8"),
       ),
-      createLayer("#24152B", drawRidge("0,150 Q200,138 400,152", 0.5)),
-      createLayer(["#8A2A2C", "#F0642A", 184], crater),
-      createDetail(
-        "#4D182880",
-        drawStrata(crater, "154,2 161,1.5 168,2"),
-        scatterAlong(drawStreak, "76,157 140,149 260,149 330,157", 30, 20),
-      ),
+      createLayer("#3B1727", drawRidge("0,190 Q200,172 400,190", 0.6)),
+      createGlow("#FF7A2ECC", 206, 176, 112),
       createLayer(
-        "#FFB63B",
-        drawPath("92,190 Q130,174 204,174 Q280,174 316,190 Q260,210 204,208 Q140,210 92,190", 0.5),
-      ),
-      createLayer(
-        "#8F2726",
-        drawPath(
-          "108,189 140,180 166,182 150,190 M156,191 174,183 196,187 186,196 M222,184 250,179 270,185 240,191 M194,197 204,188 234,193 226,201 M244,194 276,187 300,191 262,200 M124,194 150,193 178,199 160,204",
-          0.8,
-        ),
-      ),
-      createLayer(
-        "#FFF2B0",
-        drawPath("190,182 198,170 199,158 203,166 206,148 210,166 214,160 214,172 222,182"),
-        scatterWithin(drawDot, drawEllipses("206,150,20,16"), 14, 1.6),
-      ),
-      createLayer(
-        "#1A1022",
-        drawRidge("0,172 48,168 84,190 140,204 204,209 270,204 322,188 356,168 400,174", 1),
-      ),
-      createDetail(
-        "#F0642A",
+        "#FF9A2E",
+        drawWisps("206,187,66,4"),
         drawStrokes(
-          "214,210 228,217 218,222 240,232 M228,217 262,215 284,222 M90,200 78,210 92,218",
-          1.6,
-          0.4,
+          "190,188 C140,194 170,200 104,204 M222,188 C280,192 236,200 304,206 M204,188 C186,200 236,204 196,222",
+          5,
+          1.4,
         ),
+        drawStrokes(
+          "150,196 120,192 84,196 M250,196 290,192 330,197 M208,204 250,210 270,218 M160,200 168,209 140,216",
+          1.6,
+          0.5,
+        ),
+        fountain,
+      ),
+      createLayer(
+        "#FFF0A8",
+        drawPath("196,189 Q202,172 205,138 Q208,172 216,189", 1),
+        drawWisps("206,188,30,1.6"),
+        scatterWithin(drawDot, drawEllipses("206,138,22,30"), 30, 1.7),
+      ),
+      createLayer(
+        "#1C1124",
+        drawRidge("0,168 40,176 70,198 110,212 200,222 290,214 330,200 364,178 400,170", 1.2),
+        placeMotifs(drawTreeFern, "72,206,52 326,208,-44"),
       ),
     ],
     foreground: [
-      ...placeMotifs(drawTreeFern, "24,238,84 380,236,-66"),
+      ...placeMotifs(drawTreeFern, "18,238,96 386,236,-80"),
       ...placeMotifs(drawBoulder, "56,238,9 346,236,11"),
     ],
   };

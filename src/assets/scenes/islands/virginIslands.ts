@@ -14,7 +14,6 @@ import {
   drawWisps,
   placeMotifs,
   scatterAlong,
-  scatterWithin,
   translateShape,
 } from "../kit";
 import { drawArches, repeatShape } from "../motifs/architecture";
@@ -34,27 +33,30 @@ export function createVirginIslandsScene(): Scene {
       createLayer(["#1670B5", "#35D5D0", 196], drawPlane(124)),
       createLayer(
         "#9CF2DF",
-        drawPath("340,152 C300,168 290,190 200,200 Q100,206 40,236 40,250 400,250 400,152"),
+        drawPath("280,148 C296,168 270,186 196,194 Q96,202 36,236 36,250 400,250 400,148"),
         drawEllipses("205,168,44,7"),
       ),
       createLayer(
-        "#3C8A72",
-        drawPath("232,140 Q262,122 296,120 Q340,96 400,98 400,156 Q300,150 232,140", 0.7),
+        "#4A9488",
+        drawPath("226,138 Q256,120 290,116 Q336,88 400,92 400,156 Q300,148 226,138", 0.9),
       ),
       createLayer(
         "#FFF4D6",
-        drawPath("330,150 C330,176 290,200 210,210 Q130,216 84,244 400,244 400,150"),
+        drawPath("300,150 C322,170 280,196 206,206 Q126,212 80,244 400,244 400,150"),
       ),
       createLayer("#C9B48C", translateShape(cay, 0, 2)),
       createLayer(
         "#2F8055",
         cay,
         scatterAlong(drawShrub, "182,160 204,151 230,160", 7, 7),
-        drawForest(drawShrub, "150,246 230,222 310,200 338,170 346,140 400,122", 34, 12),
+        drawPath("276,151 320,134 400,116 400,250 150,250 230,222 306,196 324,168"),
+        scatterAlong(drawShrub, "282,150 320,135 400,118", 16, 8),
+        scatterAlong(drawShrub, "170,240 230,222 306,196 326,166", 18, 11),
       ),
       createDetail(
-        "#7DBB5E",
-        scatterWithin(drawShrub, drawPath("346,150 400,130 400,226 260,226 326,200"), 24, 7),
+        "#62A85A",
+        scatterAlong(drawShrub, "310,148 400,130", 9, 7),
+        scatterAlong(drawShrub, "334,174 400,160", 7, 9),
         scatterAlong(drawShrub, "186,160 204,153 216,156", 4, 4),
       ),
       createLayer(

@@ -1,7 +1,7 @@
 import type { Shape } from "../../../types/scene";
 import { createEllipse, createLobes, createRosette, drawPath, drawStrokes } from "../kit";
-import { parseLine } from "../kit/geometry";
-import type { Random } from "../kit/random";
+import { closePolygon, parseLine, roughenLine } from "../kit/geometry";
+import { createRandom, type Random } from "../kit/random";
 
 /** A bald cypress, with a flared base and a flat crown. */
 export function drawCypress(random: Random): Shape {
@@ -77,4 +77,15 @@ export function drawCypressKnee(): Shape {
 /** A mass of foliage, whose position is its center. */
 export function drawCanopy(random: Random): Shape {
   return [createLobes(random, [0, -20], 110, 80)];
+}
+
+/** Fills the subpaths of `path` and lines their edges with clumps of leaves. */
+export function drawFoliage(path: string): Shape {
+  const random = createRandom(path.length);
+  const area = drawPath(path).map(polygon => roughenLine(closePolygon(polygon), 2));
+  const clumps = area
+    .flat()
+    .filter((_, index) => index % 2 === 0)
+    .map(center => createLobes(random, center, random(5, 9), random(4, 7)));
+  return [...area, ...clumps];
 }

@@ -5,6 +5,7 @@ import {
   createLayer,
   drawCloud,
   drawFacets,
+  drawForest,
   drawGrass,
   drawPath,
   drawRidge,
@@ -26,8 +27,8 @@ export function createBadlandsScene(): Scene {
   );
   return {
     sky: ["#202850", "#54609A", "#D9A9BC", "#FCE0C4"],
-    sun: { x: 284, y: 78, radius: 10, color: "#FFF7E8" },
-    clouds: createDetail("#FBD5D059", placeMotifs(drawCloud, "84,68,92")),
+    sun: { x: 98, y: 82, radius: 11, color: "#FFF7E8" },
+    clouds: createDetail("#FBD5D059", placeMotifs(drawCloud, "300,70,-96")),
     layers: [
       createLayer(
         "#C3A2BC",
@@ -48,11 +49,12 @@ export function createBadlandsScene(): Scene {
         clipAbove(mounds, "0,186 200,190 400,186", 0.5),
         drawStrata(mounds, "196,2"),
       ),
-      createLayer("#75804A", drawRidge("0,206 Q120,198 220,210 400,204", 0.3)),
+      createLayer("#75804A", drawForest(drawGrass, "0,206 Q120,200 220,210 400,204", 60, 6)),
       createLayer(
         "#5C4050",
         drawPath("236,240 256,212 262,198 330,196 346,214 400,226 400,250", 1),
       ),
+      createDetail("#C9907A", drawPath("236,240 256,212 262,198 278,198 270,214 264,240", 1)),
       createLayer(
         "#35263A",
         placeMotifs(drawBighorn, "292,198,-38"),

@@ -1,18 +1,16 @@
 import type { Scene } from "../../../types/scene";
 import {
+  clipLeft,
   createDetail,
   createLayer,
   drawBoxes,
-  drawBroadleaf,
   drawCloud,
   drawConifer,
-  drawFarBroadleaf,
   drawGrass,
   drawPath,
   drawRidge,
   drawShrub,
   drawStrata,
-  drawStrokes,
   placeMotifs,
   scatterAlong,
 } from "../kit";
@@ -21,56 +19,77 @@ import { repeatShape } from "../motifs/architecture";
 
 /** The bend of the Little Missouri from the stone shelter at River Bend Overlook. */
 export function createTheodoreRooseveltScene(): Scene {
-  const skyline =
-    "0,122 30,120 44,108 84,108 98,124 140,128 154,114 186,114 198,128 250,126 266,106 316,106 332,122 400,118";
-  const buttes = drawRidge(skyline, 0.6);
+  const buttes = drawRidge(
+    "0,112 30,110 44,98 84,98 98,116 140,122 154,108 186,108 198,122 250,118 266,96 316,96 332,114 400,110",
+    0.6,
+  );
+  const nearButte = drawRidge("0,126 34,124 46,142 58,146 66,172 82,196 96,260", 0.9);
   return {
-    sky: ["#26304F", "#6A6E8F", "#F0B87C", "#FFE3A0"],
-    sun: { x: 122, y: 92, radius: 15, color: "#FFF5CF" },
-    clouds: createDetail("#FFE0A866", placeMotifs(drawCloud, "250,66,104 40,60,-54")),
+    sky: ["#26304F", "#5F6C98", "#F6BE84", "#FFE3A0"],
+    sun: { x: 128, y: 86, radius: 15, color: "#FFF5CF" },
+    clouds: createDetail("#FFE0A866", placeMotifs(drawCloud, "250,62,104 40,58,-54")),
     layers: [
-      createLayer(["#B9837A", "#E5B488", 156], buttes),
+      createLayer(["#A87482", "#E5B488", 156], buttes),
       createDetail(
-        "#FBDDA8B3",
+        "#FBD09CB3",
         drawPath(
-          "44,108 60,108 50,128 56,146 20,148 30,120 M154,114 166,114 160,132 166,148 128,148 140,128 M266,106 284,106 274,126 282,148 236,148 250,126",
+          "70,98 84,98 98,116 110,144 82,142 80,120 M154,108 166,108 160,126 166,144 128,144 140,122 M266,96 284,96 274,118 282,144 236,144 250,118",
           0.8,
         ),
       ),
-      createLayer("#8F4F4A66", drawStrata(buttes, "113,2.5 124,2 133,3")),
-      createLayer(["#B0A257", "#66753F", 220], drawRidge("0,148 Q200,142 400,150", 0.4)),
+      createLayer("#8F4F4A59", drawStrata(buttes, "104,2.5 116,2 127,3")),
+      createLayer(["#B5A55C", "#526B42", 220], drawRidge("0,144 Q200,138 400,146", 0.4)),
       createLayer(
-        "#FFEDC0",
-        drawStrokes("0,152 C80,150 226,150 228,168 C228,188 90,176 70,196 Q60,214 150,240", 2, 19),
+        ["#FFE9B8", "#6FA9B8"],
+        drawPath(
+          "30,146 C130,143 236,146 236,166 C236,190 130,186 126,204 Q126,220 210,244 110,244 Q76,216 92,198 C110,176 212,180 214,165 C214,152 130,147 30,146",
+        ),
       ),
       createLayer(
-        "#D9922F",
-        scatterAlong(drawBroadleaf, "70,168 190,168", 10, 13),
-        scatterAlong(drawBroadleaf, "130,202 236,192", 7, 20),
-        scatterAlong(drawFarBroadleaf, "236,158 400,160", 22, 6),
+        "#8C7A36",
+        scatterAlong(drawShrub, "70,170 196,168", 14, 9),
+        scatterAlong(drawShrub, "150,206 240,190", 8, 11),
+        scatterAlong(drawShrub, "240,156 400,158", 16, 6),
       ),
-      createLayer("#4A3029", placeMotifs(drawBison, "176,216,15 202,210,11 40,178,8")),
-      createLayer("#4C4636", drawRidge("180,250 226,214 250,200 330,196 400,186", 0.8)),
       createLayer(
-        "#D3A06B",
-        drawPath("250,202 253,166 263,166 264,188 298,188 299,166 309,166 311,202"),
+        "#EDAE3A",
+        scatterAlong(drawShrub, "72,165 196,164", 13, 7),
+        scatterAlong(drawShrub, "152,200 240,185", 8, 9),
+        scatterAlong(drawShrub, "240,153 400,155", 12, 4),
+      ),
+      createLayer("#B57A5C", nearButte),
+      createDetail(
+        "#7D423F99",
+        drawStrata(nearButte, "132,3 150,2 160,4 180,2.5 196,3"),
+        clipLeft(nearButte, "18,120 26,150 20,176 44,230", 1),
+      ),
+      createLayer(
+        "#3F4034",
+        drawRidge("170,250 220,216 240,202 330,198 400,188", 0.8),
+        drawRidge("0,206 60,212 110,244", 0.6),
+      ),
+      createLayer(
+        "#E0AE76",
+        drawPath("242,204 246,160 258,160 259,188 296,188 297,160 309,160 312,204", 0.5),
       ),
       createLayer(
         "#8A6049",
-        drawPath("309,166 330,166 333,199 311,202"),
-        repeatShape(drawBoxes("254,172,5,1 257,177,5,1 301,173,5,1 303,178,5,1"), 3, 0, 10),
-        repeatShape(drawBoxes("267,193,5,1"), 4, 8),
+        drawPath("309,160 332,160 336,200 312,204"),
+        repeatShape(drawBoxes("247,166,6,1 251,172,6,1 299,167,6,1 302,173,6,1"), 3, 0, 12),
+        repeatShape(drawBoxes("262,193,5,1 265,198,5,1"), 4, 8),
       ),
       createLayer(
-        "#3B2A2B",
-        drawPath("242,168 272,148 312,148 340,168"),
-        drawBoxes("316,173,9,13"),
-        placeMotifs(drawConifer, "348,204,46 368,202,34"),
+        "#35262A",
+        drawPath("234,162 268,140 312,140 342,162"),
+        drawBoxes("317,168,10,15"),
+        placeMotifs(drawConifer, "350,204,52 370,202,36"),
+        placeMotifs(drawBison, "196,222,-15"),
       ),
     ],
     foreground: [
       ...placeMotifs(drawShrub, "18,238,20 384,236,18"),
       ...placeMotifs(drawGrass, "48,238,22"),
     ],
+    focusX: 215,
   };
 }

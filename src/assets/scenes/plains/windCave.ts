@@ -1,78 +1,62 @@
 import type { Scene } from "../../../types/scene";
 import {
   clipAbove,
-  clipBelow,
-  clipRight,
   createDetail,
   createLayer,
   drawBoulder,
+  drawBoxes,
   drawCloud,
   drawFarConifer,
   drawForest,
   drawGrass,
   drawPath,
-  drawPlane,
   drawRidge,
-  drawStrata,
-  drawStrokes,
   placeMotifs,
 } from "../kit";
 import { drawBison } from "../motifs/animals";
-import { repeatShape } from "../motifs/architecture";
+import { drawBoxwork } from "../motifs/boxwork";
 
-/** Bison on the prairie, above a cutaway of the cave and its boxwork. */
+/** Bison on the prairie, seen from under a cave ceiling of boxwork. */
 export function createWindCaveScene(): Scene {
-  const cave = drawPath(
-    "70,226 84,204 120,194 160,184 214,180 268,186 304,200 330,226 300,244 100,244",
-    1.4,
-  );
-  const boxwork = clipBelow(
-    clipAbove(
-      [
-        ...repeatShape(drawStrokes("96,176 112,220", 1.3), 17, 12.5),
-        ...repeatShape(drawStrokes("80,194 200,186 320,194", 1.3), 3, 0, 8),
-      ],
-      "84,204 110,210 200,212 290,210 304,200",
-    ),
-    "84,204 120,194 160,184 214,180 268,186 304,200",
-  );
+  const opening = "-9,170 30,150 50,112 86,82 140,64 210,58 280,66 326,88 356,120 374,154 409,172";
+  const ceiling = clipAbove(drawBoxes("-9,-4,418,190"), opening, 1.2);
   return {
-    sky: ["#17365A", "#417DAA", "#BFDCD8", "#FBF0C8"],
-    sun: { x: 290, y: 78, radius: 13, color: "#FFFADF" },
-    clouds: createLayer("#FFFFFF8C", placeMotifs(drawCloud, "100,66,104 364,56,-50")),
+    sky: ["#1E1620", "#6F83B0", "#F8CDA0", "#FFE9B0"],
+    sun: { x: 236, y: 134, radius: 28, color: "#FFF4CC" },
     layers: [
+      createDetail("#FFF0DA80", placeMotifs(drawCloud, "136,106,84 300,104,-56")),
       createLayer(
-        "#7FA3AE",
-        drawRidge("0,112 Q50,92 110,108 Q170,96 230,114 Q320,100 400,112", 0.6),
+        ["#A79BB4", "#E8C8A6", 176],
+        drawRidge("0,150 Q60,130 120,146 Q180,152 240,158 Q320,136 400,148", 0.6),
       ),
       createLayer(
-        "#477468",
-        drawForest(drawFarConifer, "0,114 Q80,116 170,136", 30, 12),
-        drawForest(drawFarConifer, "270,136 Q340,116 400,118", 24, 12),
+        "#6A8577",
+        drawForest(drawFarConifer, "0,154 Q80,154 170,176", 32, 13),
+        drawForest(drawFarConifer, "280,176 Q340,156 400,158", 22, 13),
       ),
-      createLayer("#B9BF6C", drawRidge("0,136 Q100,122 220,132 Q320,140 400,130", 0)),
+      createLayer("#F0CF7E", drawRidge("0,174 Q100,162 220,172 Q320,178 400,168", 0)),
       createLayer(
-        ["#E8C66A", "#A89A48", 168],
-        drawRidge("0,150 Q100,152 200,144 Q300,140 400,152", 0),
+        ["#D2A84E", "#8A8A42", 220],
+        drawRidge("0,194 Q100,196 200,186 Q300,182 400,194", 0),
       ),
-      createLayer("#43291F", placeMotifs(drawBison, "196,156,54 108,146,22 296,148,-20 70,136,11")),
+      createLayer("#43291F", placeMotifs(drawBison, "206,200,56 108,184,21 300,186,-22 76,174,11")),
+      createLayer("#5C6636", drawForest(drawGrass, "0,210 Q200,202 400,212", 64, 9)),
+      createLayer(["#1E1620", "#E09A52", 84], ceiling),
+      createLayer("#1E1620", drawBoxes("-9,-420,418,417")),
       createLayer(
-        "#80502E",
-        clipRight(
-          clipAbove(placeMotifs(drawBison, "196,156,54"), "186,132 204,138 222,128 236,116", 1.5),
-          "192,100 188,120 194,140",
-          1.5,
+        ["#1E1620", "#4F2B28", 90],
+        clipAbove(
+          drawBoxwork(-4),
+          "-9,164 26,145 46,108 84,77 140,59 210,53 282,61 330,84 360,117 378,150 409,166",
         ),
       ),
-      createLayer("#5C7038", drawForest(drawGrass, "0,162 Q200,158 400,164", 70, 7)),
-      createLayer(["#7A4B3A", "#35222C", 236], drawRidge("0,168 Q200,164 400,170", 0.8)),
-      createDetail(
-        "#2B1A2459",
-        drawStrata(drawPlane(170), "176,2 190,3 208,2 222,3"),
-        drawStrokes("0,206 40,200 84,210 M310,208 350,196 400,202 M350,196 356,170", 7, 4),
+      createLayer(
+        "#2E1F24",
+        drawPath(
+          "-9,132 22,146 40,176 48,206 96,224 200,232 300,226 350,208 362,178 380,148 409,136 409,260 -9,260",
+          1.6,
+        ),
       ),
-      createLayer(["#C9743A", "#FFD68A"], cave),
-      createLayer("#6E3A28", boxwork),
     ],
     foreground: placeMotifs(drawBoulder, "22,238,16 378,236,18"),
   };
