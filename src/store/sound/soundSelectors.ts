@@ -1,6 +1,4 @@
-import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { shallowEqual } from "react-redux";
-import { getPlaybackRequest } from "../../domain/sound/playback";
+import { getPlaybackRequest, type PlaybackRequest } from "../../domain/sound/playback";
 import type { SoundId } from "../../types/sound";
 import { selectActiveSession } from "../activeSession/activeSessionSelectors";
 import type { RootState } from "../storeTypes";
@@ -9,21 +7,21 @@ export const selectPreview = (state: RootState) => state.sound.preview;
 
 export const selectHoldReason = (state: RootState) => state.sound.holdReason;
 
-/** Returns the chosen sound while a session is running with sound enabled, otherwise null. */
+/** Returns null if sound is switched off. */
+export function selectEnabledSoundId({ lastSetup }: RootState): SoundId | null {
+  return lastSetup.soundEnabled ? lastSetup.soundId : null;
+}
+
+/** Returns null unless a session is running with sound enabled. */
 export function selectSessionSoundId(state: RootState): SoundId | null {
-  const { soundId, soundEnabled } = state.lastSetup;
-  return soundEnabled && selectActiveSession(state)?.state === "running" ? soundId : null;
+  return selectActiveSession(state)?.state === "running" ? selectEnabledSoundId(state) : null;
 }
 
-export function selectIsSessionInProgress(state: RootState): boolean {
-  const sessionState = selectActiveSession(state)?.state;
-  return sessionState === "running" || sessionState === "paused";
+/** Compare the result with `shallowEqual`. */
+export function selectPlaybackRequest(state: RootState): PlaybackRequest | null {
+  return getPlaybackRequest({
+    preview: selectPreview(state),
+    sessionSoundId: selectSessionSoundId(state),
+    holdReason: selectHoldReason(state),
+  });
 }
-
-/** Keeps its reference until `soundId` or `source` changes. */
-export const selectPlaybackRequest = createSelector(
-  [selectPreview, selectSessionSoundId, selectHoldReason],
-  (preview, sessionSoundId, holdReason) =>
-    getPlaybackRequest({ preview, sessionSoundId, holdReason }),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
-);

@@ -6,6 +6,9 @@ import type {
   StartFailure,
 } from "../../domain/sound/playback";
 import type { SoundId } from "../../types/sound";
+import { sessionResumed, sessionStarted } from "../activeSession/activeSessionSlice";
+import { soundEnabledChanged, soundSelected } from "../lastSetup/lastSetupSlice";
+import { sessionEnded } from "../sharedActions";
 
 interface SoundState {
   preview: Preview | null;
@@ -15,6 +18,11 @@ interface SoundState {
 }
 
 const initialState: SoundState = { preview: null, holdReason: null, isSilentModeOverridden: false };
+
+/** A disconnection stays held until the user asks for sound, which would now use the speaker. */
+function releaseRetryableHold(state: SoundState): void {
+  if (state.holdReason !== "outputDisconnected") state.holdReason = null;
+}
 
 export const soundSlice = createSlice({
   name: "sound",
@@ -35,8 +43,7 @@ export const soundSlice = createSlice({
       else state.holdReason = reason;
     },
     soundHeld(state, action: PayloadAction<HoldReason>) {
-      // After a disconnection only the user restarts the sound, since it would use the speaker.
-      if (state.holdReason !== "outputDisconnected") state.holdReason = action.payload;
+      state.holdReason = action.payload;
     },
     holdReleased(state) {
       state.holdReason = null;
@@ -48,6 +55,19 @@ export const soundSlice = createSlice({
     },
     soundStateReset: () => initialState,
   },
+  extraReducers: builder =>
+    builder
+      .addCase(sessionStarted, () => initialState)
+      .addCase(sessionEnded, () => initialState)
+      .addCase(sessionResumed, releaseRetryableHold)
+      .addCase(soundSelected, (state, action) => {
+        if (state.preview?.soundId !== action.payload) state.preview = null;
+        releaseRetryableHold(state);
+      })
+      .addCase(soundEnabledChanged, state => {
+        state.preview = null;
+        state.holdReason = null;
+      }),
 });
 
 export const {

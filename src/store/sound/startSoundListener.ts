@@ -7,7 +7,6 @@ import { observeSelector } from "../listeners/observeSelector";
 import type { AppStore } from "../storeTypes";
 import {
   selectHoldReason,
-  selectIsSessionInProgress,
   selectPlaybackRequest,
   selectPreview,
   selectSessionSoundId,
@@ -18,7 +17,6 @@ import {
   previewStarted,
   previewStopped,
   soundHeld,
-  soundStateReset,
 } from "./soundSlice";
 
 /** Keeps `soundPlayer` in line with `selectPlaybackRequest`, and stores the audio events. */
@@ -63,12 +61,6 @@ export function startSoundListener(store: AppStore, services: AppServices): Unsu
     });
   }
 
-  /** Pause, mute and a change of sound each discard the previous attempt to play. */
-  function releaseStaleHold() {
-    const holdReason = selectHoldReason(getState());
-    if (holdReason && holdReason !== "outputDisconnected") dispatch(holdReleased());
-  }
-
   function handleAudioEvent(event: AudioEvent) {
     const holdReason = selectHoldReason(getState());
     if (event.type === "interruptionEnded") {
@@ -95,11 +87,7 @@ export function startSoundListener(store: AppStore, services: AppServices): Unsu
     }
   }
 
-  const unsubscribeFunctions = [
-    observeSelector(store, selectIsSessionInProgress, isInProgress => {
-      if (!isInProgress) dispatch(soundStateReset());
-    }),
-    observeSelector(store, selectSessionSoundId, releaseStaleHold),
+  const unsubscribers = [
     observeSelector(store, selectPlaybackRequest, applyRequest),
     observeSelector(
       store,
@@ -113,7 +101,7 @@ export function startSoundListener(store: AppStore, services: AppServices): Unsu
   ];
 
   return () => {
-    unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+    unsubscribers.forEach(unsubscribe => unsubscribe());
     applyRequest(null);
   };
 }
