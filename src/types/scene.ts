@@ -46,6 +46,8 @@ export interface Scene {
   layers: readonly Layer[];
   /** Silhouettes on the ground, drawn in the page color; they scroll during a session. */
   foreground: Shape;
+  /** Omits the grass from the trail: a cave, a salt flat. */
+  isBarren?: boolean;
   /** The x coordinate on which thumbnails center, from 150 to 250. Defaults to 200. */
   focusX?: number;
 }

@@ -1,5 +1,6 @@
 import type { Scene } from "../../types/scene";
 import { alaskaScenes } from "./alaska";
+import { atlanticScenes } from "./atlantic";
 import { desertScenes } from "./desert";
 import { eastScenes } from "./east";
 import { islandsScenes } from "./islands";
@@ -15,6 +16,7 @@ const sceneFactories = new Map(
     desertScenes,
     plainsScenes,
     eastScenes,
+    atlanticScenes,
     alaskaScenes,
     islandsScenes,
   ].flatMap(registry => Object.entries(registry)),

@@ -8,7 +8,7 @@ import { darkTheme } from "../../theme/themes";
 import type { HexColor, HikerPose } from "../../types/scene";
 import { Artwork } from "./Artwork";
 import { composeBackdrop } from "./composition";
-import { BANK_SHAPE, TRAIL_SHAPE } from "./ground";
+import { BANK_SHAPE, drawTrail } from "./ground";
 import { ScrollingArtwork } from "./ScrollingArtwork";
 import { WALK_SPEED_PT_PER_SEC } from "./skeleton";
 import { TrailHiker } from "./TrailHiker";
@@ -20,7 +20,6 @@ const BANK_SPEED_PT_PER_SEC = 6;
 /** Each step redraws the backdrop, and is small enough not to be seen as a jump. */
 const WARMTH_STEP_COUNT = 20;
 const GROUND_COLOR = darkTheme.colors.background as HexColor;
-const TRAIL_LAYER = createLayer(GROUND_COLOR, TRAIL_SHAPE);
 
 interface LivingSceneProps {
   parkId: string;
@@ -51,6 +50,7 @@ export function LivingScene({
     [scene, warmth, width, height, overlayHeight],
   );
   const bank = useMemo(() => createLayer(GROUND_COLOR, scene.foreground, BANK_SHAPE), [scene]);
+  const trail = useMemo(() => createLayer(GROUND_COLOR, drawTrail(scene)), [scene]);
   const scale = width / ARTBOARD_WIDTH;
   const nearProps = {
     scale,
@@ -72,7 +72,7 @@ export function LivingScene({
       )}
       <Artwork viewBox={viewBox} layers={land} />
       <ScrollingArtwork layer={bank} speedPtPerSec={BANK_SPEED_PT_PER_SEC} {...nearProps} />
-      <ScrollingArtwork layer={TRAIL_LAYER} speedPtPerSec={WALK_SPEED_PT_PER_SEC} {...nearProps} />
+      <ScrollingArtwork layer={trail} speedPtPerSec={WALK_SPEED_PT_PER_SEC} {...nearProps} />
       <TrailHiker pose={pose} sceneWidth={width} />
       {children}
     </View>

@@ -3,7 +3,7 @@ import { createLayer, translateShape } from "../../assets/scenes/kit";
 import { getBounds } from "../../assets/scenes/kit/geometry";
 import type { HexColor, Layer, Scene, ViewBox } from "../../types/scene";
 import { getPaintColor } from "./colors";
-import { BANK_SHAPE, getSilhouetteColor, TRAIL_SHAPE } from "./ground";
+import { BANK_SHAPE, drawTrail, getSilhouetteColor } from "./ground";
 import { createScrim } from "./scrim";
 import { createSkyLayers } from "./sky";
 
@@ -44,7 +44,7 @@ export function composeBackdrop(scene: Scene, { width, height, overlayHeight }: 
 export function composeScene(scene: Scene, frame: SceneFrame, groundColor: HexColor): Drawing {
   const { viewBox, sky, clouds, land } = composeBackdrop(scene, frame);
   const foreground = translateShape(
-    [...scene.foreground, ...BANK_SHAPE, ...TRAIL_SHAPE],
+    [...scene.foreground, ...BANK_SHAPE, ...drawTrail(scene)],
     0,
     viewBox.y + viewBox.height - ARTBOARD_HEIGHT,
   );

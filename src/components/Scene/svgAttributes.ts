@@ -16,7 +16,7 @@ function isClockwise(polygon: Polygon): boolean {
 /** Writes every polygon clockwise, since overlaps of opposite winding would render as holes. */
 function formatPolygon(polygon: Polygon): string {
   const pairs = polygon.map(
-    point => `${Math.round(point[0] * 50) / 50},${Math.round(point[1] * 50) / 50}`,
+    point => `${Math.round(point[0] * 10) / 10},${Math.round(point[1] * 10) / 10}`,
   );
   return `M${(isClockwise(polygon) ? pairs : pairs.reverse()).join(" ")}Z`;
 }

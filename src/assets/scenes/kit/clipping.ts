@@ -1,6 +1,7 @@
 import type { Point, Polygon, Shape } from "../../../types/scene";
 import {
   closePolygon,
+  findVertexIndex,
   flatMapSegments,
   getLineY,
   interpolatePoint,
@@ -13,7 +14,10 @@ import {
 function splitEdges(polygon: Polygon, line: Polygon): Polygon {
   return flatMapSegments(closePolygon(polygon), (from, to) => {
     const crossings = line
-      .filter(point => (point[0] - from[0]) * (point[0] - to[0]) < 0)
+      .slice(
+        findVertexIndex(line, Math.min(from[0], to[0])),
+        findVertexIndex(line, Math.max(from[0], to[0])),
+      )
       .map(point => interpolatePoint(from, to, (point[0] - from[0]) / (to[0] - from[0])));
     return [from, ...(from[0] < to[0] ? crossings : crossings.reverse())];
   });

@@ -1,4 +1,5 @@
 import type { Point, Polygon, Shape } from "../../../types/scene";
+import { ARTBOARD_WIDTH } from "../artboard";
 import { hashPoint } from "./random";
 
 const CURVE_SEGMENT_LENGTH = 3.5;
@@ -115,7 +116,8 @@ export function parseLine(line: string): Polygon {
 /** Returns the points after `from`, up to and including `to`, by midpoint displacement. */
 function roughenSegment(from: Point, to: Point, roughness: number): Polygon {
   const length = getDistance(from, to);
-  if (length < MIN_ROUGH_SEGMENT_LENGTH) {
+  const isOnSideEdge = Math.max(from[0], to[0]) <= 0 || Math.min(from[0], to[0]) >= ARTBOARD_WIDTH;
+  if (length < MIN_ROUGH_SEGMENT_LENGTH || isOnSideEdge) {
     return [to];
   }
   const [x, y] = interpolatePoint(from, to, 0.5);
@@ -137,16 +139,28 @@ export function roughenLine(points: Polygon, roughness: number): Polygon {
     .concat(flatMapSegments(points, (from, to) => roughenSegment(from, to, roughness)));
 }
 
+/** Returns the index of the first vertex of `line`, whose x increases, at or right of `x`. */
+export function findVertexIndex(line: Polygon, x: number): number {
+  let low = 0;
+  let high = line.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((line[middle]?.[0] ?? x) < x) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
 /** Returns the y coordinate of `line`, whose x increases, at `x`; constant beyond its ends. */
 export function getLineY(line: Polygon, x: number): number {
-  let previous: Point | undefined;
-  for (const point of line) {
-    if (point[0] >= x) {
-      return previous
-        ? interpolatePoint(previous, point, (x - previous[0]) / (point[0] - previous[0]))[1]
-        : point[1];
-    }
-    previous = point;
+  const index = findVertexIndex(line, x);
+  const from = line[index - 1];
+  const to = line[index];
+  if (!from || !to) {
+    return (from ?? to)?.[1] ?? 0;
   }
-  return previous?.[1] ?? 0;
+  return from[1] + ((to[1] - from[1]) * (x - from[0])) / (to[0] - from[0]);
 }
