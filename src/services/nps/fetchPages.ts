@@ -12,7 +12,7 @@ const MAP_QUERY_PARAMS = {
   outFields: "OBJECTID,TRLNAME,MAPLABEL,TRLSTATUS,TRLTYPE,TRLUSE",
   outSR: 4326,
   geometryPrecision: 5,
-  // In degrees, about 2 m: smaller responses without a measurable loss of length.
+  // In degrees, about 2 m. The server simplifies to this tolerance.
   maxAllowableOffset: 0.00002,
   orderByFields: "OBJECTID",
   resultRecordCount: MAP_PAGE_SIZE,

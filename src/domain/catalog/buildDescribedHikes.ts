@@ -1,0 +1,31 @@
+import type { Park } from "../../types/catalog";
+import { belongsToPark } from "./buildParks";
+import type { DescriptionRecord } from "./catalogRecords";
+import { groupBy } from "./groupBy";
+import { isHikeDescription, isHikeName } from "./hikeFilters";
+import { parseStatedLength } from "./parseStatedLength";
+import { isTrailLength } from "./trailLengthLimits";
+import { getTrailKey, tidyTitle } from "./trailNames";
+
+export interface DescribedHike {
+  key: string;
+  name: string;
+  /** Null if the records of this hike state no usable length, or different ones. */
+  statedMiles: number | null;
+}
+
+/** Returns one hike per trail key among the things-to-do and places records of `park`. */
+export function buildDescribedHikes(park: Park, records: DescriptionRecord[]): DescribedHike[] {
+  const namedRecords = records
+    .filter(record => belongsToPark(record.position, park) && isHikeDescription(record))
+    .map(record => ({ ...record, name: tidyTitle(record.title) }))
+    .filter(({ name }) => isHikeName(name) && !/^[a-z]/.test(name));
+
+  return [...groupBy(namedRecords, ({ name }) => getTrailKey(name))].map(([key, group]) => {
+    const lengths = new Set(
+      group.map(record => parseStatedLength(record.htmlFields) ?? 0).filter(isTrailLength),
+    );
+    const [statedMiles = null] = lengths.size === 1 ? lengths : [];
+    return { key, name: group[0]?.name ?? key, statedMiles };
+  });
+}

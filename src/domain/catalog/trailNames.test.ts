@@ -1,0 +1,31 @@
+import { getTrailKey, tidyMappedName, tidyTitle } from "./trailNames";
+
+it.each([
+  ["  CEDAR RIVER  TRAIL ", "Cedar River Trail"],
+  ["HALL OF O'NEIL'S FERNS TRAI", "Hall of O'Neil's Ferns Trail"],
+  ["Bright Angel", "Bright Angel Trail"],
+  ["Ocean Path", "Ocean Path"],
+  ["Knob Mtn Tr", "Knob Mountain Trail"],
+  ["Mt. Healy Loop", "Mount Healy Loop"],
+  ["Pine River, Lower", "Lower Pine River Trail"],
+  ["Lava Trail (unmaintained)", "Lava Trail"],
+  ["FTRL-Cedar Sink Front Country Trail", "Cedar Sink Trail"],
+  [" ", ""],
+])("tidies the mapped name %j to %j", (rawName, expectedName) => {
+  expect(tidyMappedName(rawName)).toBe(expectedName);
+});
+
+it.each([
+  ["Hike the Pine Trail", "Pine Trail"],
+  ["Take a Short Hike to Vista Peak", "Vista Peak"],
+  ["Four Mile Trailhead at Glacier Point", "Four Mile Trail"],
+  ["Hike Ocean Path with the Park Bus", "Ocean Path"],
+  ["Riverside Walk", "Riverside Walk"],
+  ["Ranch Hike", "Ranch"],
+])("tidies the title %j to %j", (title, expectedName) => {
+  expect(tidyTitle(title)).toBe(expectedName);
+});
+
+it("gives one key to names that differ in case, accents, punctuation and the word Trail", () => {
+  expect(getTrailKey("The Kaʻū Devil's Trail")).toBe(getTrailKey("KAU DEVILS"));
+});
