@@ -1,6 +1,9 @@
 import type { Scene } from "../../../types/scene";
 import {
   clipAbove,
+  clipBelow,
+  clipLeft,
+  clipRight,
   createDetail,
   createLayer,
   drawBird,
@@ -21,8 +24,8 @@ import {
 /** Arch Rock off Anacapa Island at sunset, below the lighthouse. */
 export function createChannelIslandsScene(): Scene {
   const arch = drawPath(
-    "172,194 178,170 176,150 186,128 204,120 262,118 280,126 290,152 288,172 298,194 268,194 264,166 Q260,144 238,143 Q212,142 208,166 204,194",
-    0.9,
+    "168,194 176,172 174,150 184,128 200,118 232,120 262,116 278,124 284,146 292,156 290,174 302,194 266,194 268,174 260,152 246,141 224,143 212,154 210,176 202,194",
+    1.1,
   );
   const island = drawPath("0,108 70,110 104,116 116,140 122,168 138,190 0,194", 0.9);
   return {
@@ -41,10 +44,13 @@ export function createChannelIslandsScene(): Scene {
       ),
       createLayer(
         "#D98C68",
-        drawPath(
-          "204,194 208,166 Q212,142 238,143 Q260,144 264,166 268,194 274,194 270,162 Q264,136 238,136 Q204,136 200,166 196,194 M88,114 104,116 116,140 122,168 138,190 116,190 104,160 102,136",
-          0.5,
+        clipRight(
+          clipLeft(clipBelow(arch, "196,150 212,136 246,137 250,146"), "250,110 250,200"),
+          "204,120 198,160 202,176 188,196",
+          1,
         ),
+        clipRight(arch, "270,116 276,148 283,160 282,176 290,196", 1),
+        clipRight(island, "86,110 102,136 104,160 116,194", 1),
       ),
       createLayer(
         "#EBCDB4",

@@ -44,17 +44,17 @@ export function createHaleakalaScene(): Scene {
         ),
       ),
       createLayer(
-        ["#C97858", "#7A3A45"],
+        ["#D98A62", "#8A4548"],
         drawRidge("0,168 Q100,174 200,168 Q300,176 400,164", 0.3),
       ),
-      createLayer(["#8F3A42", "#94504C"], cones),
+      createLayer("#6E2C42", cones),
       createLayer(
         "#EE9860",
-        clipRight(clipLeft(cones, "170,150 172,200"), "128,154 134,176 150,200", 1),
+        clipRight(clipLeft(cones, "168,150 168,177 196,179 196,200"), "128,154 134,176 150,200", 1),
         clipLeft(clipRight(cones, "224,150 222,180"), "258,150 254,168 244,182", 1),
       ),
-      createLayer(["#A8402F", "#5F2C3E"], nearCone),
-      createLayer(["#F59A58", "#B85A45"], clipLeft(nearCone, "222,178 214,204 192,230", 1)),
+      createLayer("#63263A", nearCone),
+      createLayer(["#F58A48", "#B84A3C"], clipLeft(nearCone, "222,178 214,204 192,230", 1)),
       createDetail(
         "#4A223859",
         drawStrokes(
@@ -63,7 +63,7 @@ export function createHaleakalaScene(): Scene {
           2,
         ),
       ),
-      createLayer("#4A2238", drawEllipses("121,158,13,1.8 262,154,7,1.1 231,184,19,2.6")),
+      createLayer("#38182E", drawEllipses("121,158,13,1.8 262,154,7,1.1 231,184,19,2.6")),
       createLayer(
         "#3F2038",
         drawRidge("0,204 Q70,204 150,224 Q260,232 320,212 Q360,202 400,200", 0.5),

@@ -3,33 +3,16 @@ import { drawPath, drawStrokes } from "../kit";
 
 // Every animal faces right.
 
-function drawDeerBody(): Shape {
+export function drawCaribou(): Shape {
   return [
     ...drawPath(
       "-38,-50 Q-36,-58 -24,-57 Q-5,-54 10,-59 Q20,-60 29,-68 28,-75 35,-69 Q42,-66 52,-60 51,-55 38,-56 Q34,-42 24,-36 19,-30 18,-16 20,0 16,0 13,-16 10,-30 Q-5,-27 -20,-32 -29,-18 -27,0 -31,0 -35,-19 -33,-30 Q-38,-38 -37,-46 -42,-47",
     ),
     ...drawStrokes("18,-38 28,-19 27,0 M-24,-38 -21,-18 -13,0", 8, 3),
-  ];
-}
-
-export function drawCaribou(): Shape {
-  return [
-    ...drawDeerBody(),
     ...drawStrokes(
       "35,-68 C14,-82 18,-98 36,-103 M36,-68 Q42,-78 52,-76 M28,-74 Q36,-86 46,-86 M22,-86 12,-91 M25,-96 22,-106 M30,-100 31,-109",
       3.2,
       1.4,
-    ),
-  ];
-}
-
-export function drawElk(): Shape {
-  return [
-    ...drawDeerBody(),
-    ...drawStrokes(
-      "36,-68 Q26,-90 0,-100 M34,-72 Q42,-74 47,-82 M30,-79 Q37,-83 39,-92 M22,-87 Q28,-93 28,-102 M12,-94 Q16,-100 15,-108",
-      3,
-      1.2,
     ),
   ];
 }

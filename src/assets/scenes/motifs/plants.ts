@@ -85,7 +85,7 @@ export function drawFoliage(path: string): Shape {
   const area = drawPath(path).map(polygon => roughenLine(closePolygon(polygon), 2));
   const clumps = area
     .flat()
-    .filter((_, index) => index % 2 === 0)
-    .map(center => createLobes(random, center, random(5, 9), random(4, 7)));
+    .filter((_, index) => index % 3 === 0)
+    .map(center => createLobes(random, center, random(6, 11), random(5, 8)));
   return [...area, ...clumps];
 }

@@ -59,7 +59,8 @@ export function createBigBendScene(): Scene {
         drawRidge("0,160 70,172 150,194 170,204", 1),
         drawRidge("240,204 270,190 340,172 400,164", 1),
       ),
-      createLayer(["#F6CE96", "#2F6F6C", 232], drawPlane(194)),
+      createLayer("#3B8583", drawPlane(194)),
+      createLayer(["#FFDCA0", "#FFDCA000", 236], drawPath("190,194 222,194 262,238 140,238")),
       createDetail("#FFF0C8B3", drawGlitter(202, 194, 232)),
       createLayer(
         "#3F5A3C",

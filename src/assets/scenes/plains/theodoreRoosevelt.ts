@@ -40,7 +40,7 @@ export function createTheodoreRooseveltScene(): Scene {
       createLayer("#8F4F4A59", drawStrata(buttes, "104,2.5 116,2 127,3")),
       createLayer(["#B5A55C", "#526B42", 220], drawRidge("0,144 Q200,138 400,146", 0.4)),
       createLayer(
-        ["#FFE9B8", "#6FA9B8"],
+        ["#D5EBE0", "#4F9BB8"],
         drawPath(
           "30,146 C130,143 236,146 236,166 C236,190 130,186 126,204 Q126,220 210,244 110,244 Q76,216 92,198 C110,176 212,180 214,165 C214,152 130,147 30,146",
         ),
