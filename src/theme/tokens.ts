@@ -39,6 +39,7 @@ export const typography = {
   bodyStrong: { fontFamily: fontFamily.semiBold, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: fontFamily.regular, fontSize: 16, lineHeight: 23 },
   label: { fontFamily: fontFamily.medium, fontSize: 13, lineHeight: 18 },
+  labelStrong: { fontFamily: fontFamily.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fontFamily.regular, fontSize: 13, lineHeight: 18 },
   footnote: { fontFamily: fontFamily.regular, fontSize: 12, lineHeight: 16 },
   overline: {
@@ -51,6 +52,12 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Returns how far Dynamic Type may enlarge text of `fontSize`. As in iOS, large text grows less. */
+export function getMaxFontScale(fontSize: number): number {
+  if (fontSize >= typography.countdown.fontSize) return 1;
+  return fontSize >= typography.figure.fontSize ? 1.4 : 2;
+}
 
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 

@@ -1,0 +1,28 @@
+import type { AppServices } from "../../services/AppServices";
+import type { Unsubscribe } from "../../types/unsubscribe";
+import { startCatalogListener } from "../catalog/startCatalogListener";
+import { startSoundListener } from "../sound/startSoundListener";
+import type { AppStore } from "../storeTypes";
+import { startDeadlineListener } from "./startDeadlineListener";
+import { startDeviceListener } from "./startDeviceListener";
+import { startKeepAwakeListener } from "./startKeepAwakeListener";
+import { startLiveActivityListener } from "./startLiveActivityListener";
+import { startNotificationListener } from "./startNotificationListener";
+import { startShieldListener } from "./startShieldListener";
+
+/** The device listener is first: it completes an overdue session before any service acts on it. */
+const LISTENER_STARTERS = [
+  startDeviceListener,
+  startDeadlineListener,
+  startShieldListener,
+  startLiveActivityListener,
+  startNotificationListener,
+  startSoundListener,
+  startKeepAwakeListener,
+  startCatalogListener,
+];
+
+export function startListeners(store: AppStore, services: AppServices): Unsubscribe {
+  const unsubscribers = LISTENER_STARTERS.map(startListener => startListener(store, services));
+  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+}

@@ -1,0 +1,46 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import * as z from "zod/mini";
+import { shieldStatusChanged } from "../device/deviceSlice";
+
+export const settingsSchema = z.object({
+  onboarded: z.boolean(),
+  reduceMotion: z.enum(["system", "on", "off"]),
+  appearance: z.enum(["system", "light", "dark"]),
+  keepAwake: z.boolean(),
+  shieldWasApproved: z.boolean(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+const initialState: Settings = {
+  onboarded: false,
+  reduceMotion: "system",
+  appearance: "system",
+  keepAwake: false,
+  shieldWasApproved: false,
+};
+
+export const settingsSlice = createSlice({
+  name: "settings",
+  initialState,
+  reducers: {
+    onboardingFinished(state) {
+      state.onboarded = true;
+    },
+    reduceMotionChanged(state, { payload }: PayloadAction<Settings["reduceMotion"]>) {
+      state.reduceMotion = payload;
+    },
+    appearanceChanged(state, { payload }: PayloadAction<Settings["appearance"]>) {
+      state.appearance = payload;
+    },
+    keepAwakeChanged(state, { payload }: PayloadAction<boolean>) {
+      state.keepAwake = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(shieldStatusChanged, (state, { payload }) => {
+      if (payload.authorization === "approved") state.shieldWasApproved = true;
+    }),
+});
+
+export const { onboardingFinished, reduceMotionChanged, appearanceChanged, keepAwakeChanged } =
+  settingsSlice.actions;
