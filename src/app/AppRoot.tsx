@@ -1,0 +1,55 @@
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import { UnsavedChangesLayout } from "../components/Recovery/UnsavedChangesLayout";
+import { ServicesContext } from "../hooks/useServices";
+import { RootNavigator } from "../navigation/RootNavigator";
+import { StorageRecoveryScreen } from "../screens/StorageRecoveryScreen";
+import type { AppServices } from "../services/AppServices";
+import { darkTheme } from "../theme/themes";
+import { AppearanceProvider, ThemeProvider } from "./AppearanceProvider";
+import { ClockTickProvider } from "./ClockTickProvider";
+import { ErrorBoundary } from "./ErrorBoundary";
+import { useOpenStore } from "./useOpenStore";
+
+/** The whole app. Entry points differ only in the `services` that they pass. */
+export function AppRoot({ services }: { services: AppServices }) {
+  const { result, retry } = useOpenStore(services);
+
+  useEffect(() => {
+    if (result) void services.system.hideLaunchScreen();
+  }, [result, services]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          {result?.status === "unreadable" && (
+            <ThemeProvider appearance="system">
+              <StorageRecoveryScreen failures={result.failures} onRetry={retry} />
+            </ThemeProvider>
+          )}
+          {result?.status === "ready" && (
+            <Provider store={result.store}>
+              <AppearanceProvider>
+                <ErrorBoundary>
+                  <ClockTickProvider>
+                    <UnsavedChangesLayout>
+                      <RootNavigator />
+                    </UnsavedChangesLayout>
+                  </ClockTickProvider>
+                </ErrorBoundary>
+              </AppearanceProvider>
+            </Provider>
+          )}
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: darkTheme.colors.background },
+});

@@ -1,0 +1,16 @@
+import { Component, type ReactNode } from "react";
+import { RenderErrorScreen } from "../screens/RenderErrorScreen";
+
+/** The store and its listeners live above this boundary, so a session survives an error below it. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override render() {
+    if (!this.state.hasError) return this.props.children;
+    return <RenderErrorScreen onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

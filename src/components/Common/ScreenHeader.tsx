@@ -1,0 +1,23 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { size, spacing } from "../../theme/tokens";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+
+/** The bar of a pushed screen: a back button and a centered title. */
+export function ScreenHeader({ title }: { title: string }) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
+      <AppText variant="headline" align="center" role="heading" style={styles.title}>
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", padding: spacing.xs },
+  title: { flex: 1, marginRight: size.touchTarget },
+});

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { useTheme } from "../../theme/ThemeContext";
+import type { Theme } from "../../theme/themes";
+import { getMaxFontScale, radius, size, spacing, typography } from "../../theme/tokens";
+import { useStyles } from "../../theme/useStyles";
+import { FieldError } from "./FieldError";
+import { Icon, type IconName } from "./Icon";
+
+interface Props extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
+  /** The accessibility label. The visible label is the heading above the field. */
+  label: string;
+  error?: string | null;
+  icon?: IconName;
+  trailing?: ReactNode;
+}
+
+export function TextField({ label, error, icon, trailing, ...inputProps }: Props) {
+  const styles = useStyles(createStyles);
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.container}>
+      <View style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        {icon && <Icon name={icon} color="textSecondary" />}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={isDark ? "dark" : "light"}
+          maxFontSizeMultiplier={getMaxFontScale(typography.body.fontSize)}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accent}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {error ? <FieldError message={error} /> : null}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    container: { gap: spacing.sm },
+    field: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      borderRadius: radius.md,
+      borderWidth: size.border,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    focused: { borderColor: colors.accent },
+    invalid: { borderColor: colors.danger },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: size.button,
+      fontFamily: typography.body.fontFamily,
+      fontSize: typography.body.fontSize,
+      color: colors.text,
+    },
+  });
