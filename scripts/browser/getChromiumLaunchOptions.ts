@@ -1,0 +1,16 @@
+import which from "which";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Returns Playwright's launch options for the system's Chromium. */
+export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      `CHROMIUM_PATH is not set, and PATH has none of ${EXECUTABLE_NAMES.join(", ")}`,
+    );
+  }
+  return { executablePath, args: ["--disable-background-networking"] };
+}
