@@ -1,7 +1,7 @@
-import { execFileSync } from "node:child_process";
 import { parseArgs } from "node:util";
 import { chromium } from "@playwright/test";
 import { getIllustratedParkIds } from "../../src/assets/scenes/getScene";
+import { getChromiumLaunchOptions } from "../browser/getChromiumLaunchOptions";
 import { formatSceneSvg, formatThumbnailSvg } from "./formatSvg";
 
 const { values: options, positionals } = parseArgs({
@@ -23,11 +23,7 @@ function formatCell(parkId: string): string {
 
 async function renderContactSheet(): Promise<void> {
   const parkIds = positionals.length > 0 ? positionals : getIllustratedParkIds();
-  const browser = await chromium.launch({
-    executablePath:
-      process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"]).toString().trim(),
-    args: ["--disable-background-networking"],
-  });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage();
     await page.setContent(`<main style="display: inline-grid; gap: 8px; padding: 8px;

@@ -5,6 +5,10 @@ it.each(["zzzz", "", "constructor"])("returns the neutral scene for the unknown 
   expect(getScene(parkId)).toEqual(createNeutralScene());
 });
 
+it("has a scene for each of the 64 parks", () => {
+  expect(getIllustratedParkIds()).toHaveLength(64);
+});
+
 it("builds a scene once", () => {
   expect(getScene("yose")).toBe(getScene("yose"));
 });
@@ -18,6 +22,14 @@ it("gives every park its own sky", () => {
 it.each(getIllustratedParkIds())("draws every layer of %s with finite coordinates", parkId => {
   const invalidIndexes = getScene(parkId).layers.flatMap(({ shape }, index) =>
     shape.length > 0 && shape.flat(2).every(Number.isFinite) ? [] : [index],
+  );
+
+  expect(invalidIndexes).toEqual([]);
+});
+
+it.each(getIllustratedParkIds())("ends every gradient of %s below its start", parkId => {
+  const invalidIndexes = getScene(parkId).layers.flatMap(({ paint }, index) =>
+    paint.kind === "vertical" && paint.stops[1].y <= paint.stops[0].y ? [index] : [],
   );
 
   expect(invalidIndexes).toEqual([]);

@@ -57,8 +57,8 @@ export const Hiker = memo(function Hiker({ pose, style }: HikerProps) {
   return (
     <View testID={isWalking ? "hiker-walking" : "hiker-static"} style={[styles.figure, style]}>
       {isSeated && <View style={styles.origin}>{renderParts(DESTINATION_PARTS)}</View>}
-      {HIKER_PARTS.map(([jointName, parts]) => (
-        <Bone key={jointName} skeleton={skeleton} jointName={jointName} parts={parts} />
+      {HIKER_PARTS.map((bone, index) => (
+        <Bone key={index} skeleton={skeleton} {...bone} />
       ))}
     </View>
   );

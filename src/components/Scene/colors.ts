@@ -29,6 +29,12 @@ export function mixColors(from: HexColor, to: HexColor, ratio: number): HexColor
   );
 }
 
+/** Returns the Euclidean distance between two colors, including alpha. */
+export function getColorDistance(from: HexColor, to: HexColor): number {
+  const target = parseColor(to);
+  return Math.hypot(...parseColor(from).map((value, index) => value - (target[index] ?? value)));
+}
+
 /** Composites `color` over the opaque `backdrop`. */
 export function compositeColors(backdrop: HexColor, color: HexColor): HexColor {
   return mixColors(backdrop, removeOpacity(color), getOpacity(color));

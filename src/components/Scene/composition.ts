@@ -2,7 +2,7 @@ import { ARTBOARD_HEIGHT, ARTBOARD_WIDTH, SKYLINE_Y } from "../../assets/scenes/
 import { createLayer, translateShape } from "../../assets/scenes/kit";
 import { getBounds } from "../../assets/scenes/kit/geometry";
 import type { HexColor, Layer, Scene, ViewBox } from "../../types/scene";
-import { getPaintColor } from "./colors";
+import { getColorDistance, getPaintColor } from "./colors";
 import { BANK_SHAPE, drawTrail, getSilhouetteColor } from "./ground";
 import { createScrim } from "./scrim";
 import { createSkyLayers } from "./sky";
@@ -20,8 +20,10 @@ export interface SceneFrame {
 }
 
 const MAX_THUMBNAIL_ELEMENT_COUNT = 25;
-/** `Svg` and `Defs`. */
-const ROOT_ELEMENT_COUNT = 2;
+/** `Svg`, `Defs`, and the sky's gradient with its four stops. */
+const FIXED_ELEMENT_COUNT = 7;
+/** A layer's gradient and its two stops. */
+const GRADIENT_ELEMENT_COUNT = 3;
 const THUMBNAIL_WIDTH = 290;
 
 /** Returns the separate planes of a full-size scene, from far to near, without the foreground. */
@@ -57,23 +59,32 @@ function flattenPaint(layer: Layer): Layer {
   return { ...layer, paint: { kind: "solid", color } };
 }
 
-/** Omits detail layers, and keeps gradients from far to near while the element limit allows. */
+/** Returns the cost of flattening the gradient of `layer`: its color range, weighted by width. */
+function getFlatteningError({ shape, paint }: Layer): number {
+  const { left, top, right, bottom } = getBounds(shape);
+  return getColorDistance(getPaintColor(paint, top), getPaintColor(paint, bottom)) * (right - left);
+}
+
+/** Omits detail layers, and flattens the least visible gradients to meet the element limit. */
 export function composeThumbnail(scene: Scene): Drawing {
-  const layers = [
-    ...createSkyLayers(scene),
-    ...scene.layers,
-    createLayer(getSilhouetteColor(scene), scene.foreground, BANK_SHAPE),
-  ].filter(layer => !layer.isDetail);
-  let spareElementCount = MAX_THUMBNAIL_ELEMENT_COUNT - ROOT_ELEMENT_COUNT - layers.length;
+  const sky = createSkyLayers(scene).filter(layer => !layer.isDetail);
+  const land = scene.layers.filter(layer => !layer.isDetail);
+  const foreground = createLayer(getSilhouetteColor(scene), scene.foreground, BANK_SHAPE);
+  const pathCount = sky.length + land.length + 1;
+  const spareElementCount = MAX_THUMBNAIL_ELEMENT_COUNT - FIXED_ELEMENT_COUNT - pathCount;
+  const flattenedLayers = land
+    .filter(layer => layer.paint.kind !== "solid")
+    .map(layer => ({ layer, error: getFlatteningError(layer) }))
+    .sort((first, second) => second.error - first.error)
+    .slice(Math.floor(spareElementCount / GRADIENT_ELEMENT_COUNT))
+    .map(({ layer }) => layer);
   const x = (scene.focusX ?? ARTBOARD_WIDTH / 2) - THUMBNAIL_WIDTH / 2;
   return {
     viewBox: { x, y: 14, width: THUMBNAIL_WIDTH, height: 230 },
-    layers: layers.map(layer => {
-      if (layer.paint.kind !== "vertical") {
-        return layer;
-      }
-      spareElementCount -= 1 + layer.paint.stops.length;
-      return spareElementCount >= 0 ? layer : flattenPaint(layer);
-    }),
+    layers: [
+      ...sky,
+      ...land.map(layer => (flattenedLayers.includes(layer) ? flattenPaint(layer) : layer)),
+      foreground,
+    ],
   };
 }

@@ -1,4 +1,3 @@
-import type { ViewStyle } from "react-native";
 import {
   FOREARM_LENGTH,
   SHIN_LENGTH,
@@ -14,16 +13,18 @@ const JACKET = "#13B3AC";
 const SLEEVE = "#4FE0D2";
 const PACK = "#F2A33C";
 const BEDROLL = "#D9702E";
+const CONTOUR = "#14262B";
+const CONTOUR_WIDTH = 0.6;
 
 /** `radii` run clockwise from the top left corner. */
 function createPart(
   backgroundColor: string,
   [left, top, width, height]: [number, number, number, number],
   radii: number[] = [],
-): ViewStyle {
+) {
   const radius = Math.min(width, height) / 2;
   return {
-    position: "absolute",
+    position: "absolute" as const,
     left,
     top,
     width,
@@ -36,11 +37,33 @@ function createPart(
   };
 }
 
-function createLimb(color: string, width: number, length: number): ViewStyle {
+type Part = ReturnType<typeof createPart>;
+
+/** Returns a dark, slightly larger copy of `part`. Unlike a shadow, it needs no offscreen pass. */
+function createContour(part: Part): Part {
+  const growth = 2 * CONTOUR_WIDTH;
+  return createPart(
+    CONTOUR,
+    [
+      part.left - CONTOUR_WIDTH,
+      part.top - CONTOUR_WIDTH,
+      part.width + growth,
+      part.height + growth,
+    ],
+    [
+      part.borderTopLeftRadius,
+      part.borderTopRightRadius,
+      part.borderBottomRightRadius,
+      part.borderBottomLeftRadius,
+    ].map(radius => radius + CONTOUR_WIDTH),
+  );
+}
+
+function createLimb(color: string, width: number, length: number): Part {
   return createPart(color, [-width / 2, -width / 2, width, length + width]);
 }
 
-function createBoot(color: string): ViewStyle[] {
+function createBoot(color: string): Part[] {
   return [
     createPart(color, [-2.2, -2, 4.4, 4], [1, 1, 0, 0]),
     createPart(color, [-2.2, -0.4, 7.4, 3], [0, 2.4, 0.6, 0.6]),
@@ -48,7 +71,7 @@ function createBoot(color: string): ViewStyle[] {
 }
 
 /** The views attached to each joint, in drawing order and relative to that joint. */
-export const HIKER_PARTS: [keyof Skeleton, ViewStyle[]][] = [
+const FIGURE_PARTS: [keyof Skeleton, Part[]][] = [
   ["farShin", [createLimb(CANVAS_SHADE, 3.8, SHIN_LENGTH - 1)]],
   ["farThigh", [createLimb(CANVAS_SHADE, 4.8, THIGH_LENGTH - 0.6)]],
   ["farBoot", createBoot("#96552B")],
@@ -72,7 +95,7 @@ export const HIKER_PARTS: [keyof Skeleton, ViewStyle[]][] = [
       createPart(CANVAS, [-5.6, -25, 14.4, 1.5]),
     ],
   ],
-  ["pole", [createPart(CANVAS, [-0.55, -3.5, 1.1, 34])]],
+  ["pole", [createPart("#D9A566", [-0.5, -3.5, 1, 34])]],
   ["upperArm", [createLimb(SLEEVE, 3.8, UPPER_ARM_LENGTH - 0.3)]],
   [
     "forearm",
@@ -83,13 +106,21 @@ export const HIKER_PARTS: [keyof Skeleton, ViewStyle[]][] = [
   ],
 ];
 
+/** A dark contour, drawn first, keeps the pale figure visible on snow and sand. */
+export const HIKER_PARTS = [
+  ...FIGURE_PARTS.map(([jointName, parts]) => ({ jointName, parts: parts.map(createContour) })),
+  ...FIGURE_PARTS.map(([jointName, parts]) => ({ jointName, parts })),
+];
+
 /** The boulder on which the resting hiker sits, and the flag that marks the destination. */
-export const DESTINATION_PARTS: ViewStyle[] = [
+const SUMMIT_PARTS = [
   createPart("#4A5B5E", [-18, -11, 20, 11], [8, 5, 1, 1]),
   createPart("#37474A", [-23, -5, 10, 5], [4, 4, 1, 1]),
-  createPart(CANVAS, [35.3, -52, 1.4, 46]),
-  createPart("#F2B84B", [36.7, -51, 10, 10], [0, 2, 0, 0]),
-  createPart("#DE9A2E", [44.7, -48.6, 9, 10], [0, 0, 0, 2]),
-  createPart("#37474A", [28, -5, 16, 5], [3, 3, 1, 1]),
-  createPart("#4A5B5E", [31, -9, 10, 4.4]),
+  createPart(CANVAS, [38.3, -52, 1.4, 46]),
+  createPart("#F2B84B", [39.7, -51, 10, 10], [0, 2, 0, 0]),
+  createPart("#DE9A2E", [47.7, -48.6, 9, 10], [0, 0, 0, 2]),
+  createPart("#37474A", [31, -5, 16, 5], [3, 3, 1, 1]),
+  createPart("#4A5B5E", [34, -9, 10, 4.4]),
 ];
+
+export const DESTINATION_PARTS = [...SUMMIT_PARTS.map(createContour), ...SUMMIT_PARTS];

@@ -9,7 +9,8 @@ import { STAR_LAYER } from "./sky";
 const MIN_CONTRAST = 4.6;
 const SAMPLE_SPACING = 12;
 const OPACITY_STEP = 0.02;
-const FADE_HEIGHT = 56;
+const MIN_FADE_HEIGHT = 20;
+const FADE_HEIGHT_PER_OPACITY = 44;
 
 function selectLighter(first: HexColor, second: HexColor): HexColor {
   return getWhiteContrast(first) < getWhiteContrast(second) ? first : second;
@@ -49,13 +50,14 @@ export function createScrim(
   while (opacity < 1 && getWhiteContrast(mixColors(lightest, color, opacity)) < MIN_CONTRAST) {
     opacity = Math.min(1, opacity + OPACITY_STEP);
   }
+  const fadeEndY = bottomY + MIN_FADE_HEIGHT + FADE_HEIGHT_PER_OPACITY * opacity;
   return {
-    shape: drawBoxes(`0,${CEILING_Y},${ARTBOARD_WIDTH},${bottomY + FADE_HEIGHT - CEILING_Y}`),
+    shape: drawBoxes(`0,${CEILING_Y},${ARTBOARD_WIDTH},${fadeEndY - CEILING_Y}`),
     paint: {
       kind: "vertical",
       stops: [
         { y: bottomY, color: setOpacity(color, opacity) },
-        { y: bottomY + FADE_HEIGHT, color: setOpacity(color, 0) },
+        { y: fadeEndY, color: setOpacity(color, 0) },
       ],
     },
     isDetail: true,

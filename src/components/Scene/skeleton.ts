@@ -68,9 +68,9 @@ function getStep(phase: number): Joint {
 /** Returns every joint at `phase` of the walk cycle. `stride` is 0 when standing, 1 when walking. */
 export function getSkeleton(phase: number, stride: number, isSeated: boolean) {
   "worklet";
-  const walkingHipY = -24.6 + 0.7 * Math.cos(phase * 4 * Math.PI);
-  const hip: Point = isSeated ? [-5, -13] : [0, interpolate(-25.3, walkingHipY, stride)];
-  const lean = isSeated ? 0.04 : interpolate(0.04, 0.16, stride);
+  const walkingHipY = -24.9 + 0.6 * Math.cos(phase * 4 * Math.PI);
+  const hip: Point = isSeated ? [-5, -13] : [0, interpolate(-25.5, walkingHipY, stride)];
+  const lean = isSeated ? 0.04 : interpolate(0.03, 0.12, stride);
   const shoulder: Point = [
     hip[0] + Math.sin(lean) * SHOULDER_DISTANCE,
     hip[1] - Math.cos(lean) * SHOULDER_DISTANCE,
@@ -86,11 +86,10 @@ export function getSkeleton(phase: number, stride: number, isSeated: boolean) {
   const farLeg = solveLeg(farStep, isSeated ? 11 : -3);
   // The pole is planted together with the opposite foot.
   const swing = -Math.cos(phase * 2 * Math.PI) * stride;
-  const hand: Point = [
-    shoulder[0] + 10.5 + swing * 2.4,
-    shoulder[1] + 7 + farStep.y * stride * 0.4,
-  ];
-  const poleTip: Point = [interpolate(isSeated ? 18 : 14, 10 + farStep.x, stride), 0];
+  const hand: Point = isSeated
+    ? [shoulder[0] + 14, shoulder[1] + 1]
+    : [shoulder[0] + 10.5 + swing * 2.4, shoulder[1] + 7 + farStep.y * stride * 0.4];
+  const poleTip: Point = [interpolate(isSeated ? 24 : 14, 12 + farStep.x, stride), 0];
   const arm = solveLimb(shoulder, hand, UPPER_ARM_LENGTH, FOREARM_LENGTH, 1);
   return {
     torso: { x: hip[0], y: hip[1], angle: lean },

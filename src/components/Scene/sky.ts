@@ -17,7 +17,7 @@ const GLOW_RADIUS_RATIO = 5;
 
 export const STAR_LAYER = createDetail(
   "#FFFFFF8C",
-  scatterWithin(drawDot, drawBoxes(`0,-300,${ARTBOARD_WIDTH},385`), 130, 1.2),
+  scatterWithin(drawDot, drawBoxes(`0,-300,${ARTBOARD_WIDTH},350`), 110, 1.2),
 );
 
 function drawSun({ x, y, radius, isCrescent }: Sun): Shape {

@@ -1,6 +1,7 @@
 import type { Point, Shape } from "../../../types/scene";
 import { containsPoint, getBounds, getLineY, mapPoints, parseLine, parseTuples } from "./geometry";
 import { createRandom, type Random } from "./random";
+import { translateShape } from "./shapes";
 import { drawRidge } from "./terrain";
 
 /** Draws one variant of an object that is `MOTIF_SIZE` tall, with its base at the origin. */
@@ -59,5 +60,7 @@ export function scatterWithin(motif: Motif, area: Shape, count: number, size: nu
 
 /** Draws a smooth ridge under `line`, covered with `count` trees about `size` tall. */
 export function drawForest(tree: Motif, line: string, count: number, size: number): Shape {
-  return [...drawRidge(line, 0), ...scatterAlong(tree, line, count, size)];
+  // The ridge is raised to close the gaps under the lowest branches.
+  const ridge = translateShape(drawRidge(line, 0), 0, -size * 0.08);
+  return [...ridge, ...scatterAlong(tree, line, count, size)];
 }

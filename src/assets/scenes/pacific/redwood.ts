@@ -101,7 +101,7 @@ export function createRedwoodScene(): Scene {
           "202,204 Q176,212 196,220 Q206,228 160,242 250,242 Q256,222 214,215 Q198,210 210,204",
         ),
       ),
-      createLayer(["#2A1618", "#52261F", 190], nearTrunks),
+      createLayer("#4E241F", nearTrunks),
       createLayer(
         "#B25C3873",
         drawPath(

@@ -55,7 +55,7 @@ export function createSequoiaScene(): Scene {
         ),
       ),
       createLayer("#35603F", drawRidge("0,214 Q100,208 200,216 Q300,208 400,214", 0)),
-      createLayer(["#2A1A16", "#86361F", 190], giant),
+      createLayer("#7E331E", giant),
       createLayer("#D9733699", clipLeft(giant, "206,-420 205,60 207,150 200,200 190,232", 0.5)),
       createLayer(
         "#3B171299",
