@@ -4,6 +4,7 @@ import { FakeSoundPlayer } from "../fakes/FakeSoundPlayer";
 /** Time constant of the exponential fades, which are inaudible after FADE_OUT_SEC. */
 const FADE_TIME_CONSTANT_SEC = 0.15;
 const FADE_OUT_SEC = 1;
+const FILE_SAMPLE_RATE_HZ = 24_000;
 
 interface Loop {
   source: AudioBufferSourceNode;
@@ -12,7 +13,8 @@ interface Loop {
 
 /** Makes the fake's state audible by looping the app's WAV files with Web Audio. */
 export class BrowserSoundPlayer extends FakeSoundPlayer {
-  private readonly context = new AudioContext();
+  // At any other rate, decoding resamples a file and so alters the samples at its loop boundary.
+  private readonly context = new AudioContext({ sampleRate: FILE_SAMPLE_RATE_HZ });
   private readonly buffers = new Map<SoundId, AudioBuffer>();
   private loop: Loop | null = null;
   private latestRequestId = 0;

@@ -9,7 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { PREVIEW_DURATION_MS } from "../../domain/sound/playback";
 import type { Theme } from "../../theme/themes";
-import { spacing } from "../../theme/tokens";
+import { size } from "../../theme/tokens";
 import { useStyles } from "../../theme/useStyles";
 
 /** Fills over the duration of a preview, also under Reduce Motion since it is information. */
@@ -35,6 +35,6 @@ export function PreviewProgress({ label }: { label: string }) {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    track: { height: spacing.xs, backgroundColor: colors.border },
+    track: { height: size.progressBar, backgroundColor: colors.border },
     fill: { flex: 1, backgroundColor: colors.progress, transformOrigin: "left" },
   });

@@ -22,11 +22,7 @@ export function SoundNotice({ soundId, reason, onRetry }: Props) {
       );
     case "interruption":
       return (
-        <Notice
-          icon="volume-off"
-          message="A call or alarm paused the sound."
-          action={resumeAction}
-        />
+        <Notice icon="volume-off" message="The sound was interrupted." action={resumeAction} />
       );
     case "silentMode":
       return (
