@@ -88,7 +88,7 @@ export function ParksScreen() {
             options={FILTER_OPTIONS}
             selectedValue={filter}
             onSelect={setFilter}>
-            <AppText variant="caption" color="textSecondary" style={styles.count}>
+            <AppText variant="caption" color="textSecondary">
               {formatCount(visibleParks.length, "park")}
             </AppText>
           </ChipGroup>
@@ -167,7 +167,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
   title: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  count: { marginLeft: "auto" },
   notice: { paddingBottom: spacing.xs },
   row: { justifyContent: "space-between" },
   cell: { flexDirection: "row", paddingBottom: spacing.md },

@@ -19,7 +19,7 @@ const SERVICE_FAILURE_TEXTS = {
   },
   unavailable: {
     title: "Can't reach the park service",
-    message: "The National Park Service isn't answering right now.",
+    message: "The National Park Service isn't answering. Check your connection, or try again soon.",
   },
 };
 

@@ -8,27 +8,30 @@ interface Props<Value> {
   options: { value: Value; label: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
-  /** Follows the chips in the same wrapping row. */
+  /** Sits at the trailing edge of the row. */
   children?: ReactNode;
 }
 
 export function ChipGroup<Value extends string>(props: Props<Value>) {
   const { label, options, selectedValue, onSelect, children } = props;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
-      {options.map(option => (
-        <Chip
-          key={option.value}
-          label={option.label}
-          isSelected={option.value === selectedValue}
-          onPress={() => onSelect(option.value)}
-        />
-      ))}
+    <View style={styles.row}>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {options.map(option => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === selectedValue}
+            onPress={() => onSelect(option.value)}
+          />
+        ))}
+      </View>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  chips: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
 });

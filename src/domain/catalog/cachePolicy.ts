@@ -1,6 +1,7 @@
 import type { ParkTrails } from "../../types/catalog";
+import { DAY_MS } from "../calendar/localDate";
 
-const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 
 /** A `cachedAt` far in the future, written under a wrong device clock, also counts as expired. */
 export function isCacheExpired(cachedAt: string, nowMs: number): boolean {

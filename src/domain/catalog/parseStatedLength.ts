@@ -18,7 +18,7 @@ const ROUND_TRIP = String.raw`(?:round[ -]?trip|r/?t\b|out[ -](?:and|&)[ -]back|
 const ONE_WAY = "(?:(?:1|each)[ -]?way|point[ -]to[ -]point|in each direction)";
 const HIKE_NOUN = "(?:hike|trail|walk|path|pathway|route|trek|trip|journey|stroll|boardwalk)";
 const SEPARATOR = "[ ,(-]{1,3}";
-const ADJECTIVES = `(?:(?!(?:to|on|of|the|along|through|into|up|down|for|before|in|at) )[a-z8-]{1,15}${SEPARATOR}){0,4}`;
+const ADJECTIVES = `(?:(?!(?:to|on|of|the|along|through|into|up|down|for|before|in|at|via|by) )[a-z8-]{1,15}${SEPARATOR}){0,4}`;
 
 const LABEL_BEFORE = new RegExp(
   `(?:(?:distance|length|mileage)(?: ?\\([^)]{0,30}\\))? ?[:|=-]|^(?:distance|length)|^${ROUND_TRIP}:) ?${APPROXIMATELY}$`,
@@ -33,7 +33,7 @@ const TOTAL_BEFORE = new RegExp(
   `(?:${HIKE_NOUN}(?: that)? (?:is|measures|covers|totals)|(?:distance|length|total) (?:of|is)|^(?:hike|walk)) ${APPROXIMATELY}$`,
 );
 const TOTAL_AFTER = new RegExp(
-  `^${SEPARATOR}(?:(?:long|total|in (?:all|total|length))\\b|${ADJECTIVES}${HIKE_NOUN}\\b)`,
+  `^${SEPARATOR}(?:(?:long|total|in (?:all|total|length)|from 1 end|end to end)\\b|${ADJECTIVES}${HIKE_NOUN}\\b)`,
 );
 
 /** A range, a bound, a position along the trail or a part of it. */

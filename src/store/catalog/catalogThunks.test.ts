@@ -1,8 +1,7 @@
-import { createFakeServices } from "../../../dev/fakes/createFakeServices";
-import { FakeClock } from "../../../dev/fakes/FakeClock";
-import { createLocalNpsClient } from "../../../dev/npsServer/createLocalNpsClient";
 import { startNpsServer } from "../../../dev/npsServer/startNpsServer";
-import { openStore } from "../openStore";
+import { openTestStore } from "../../../test/support/openTestStore";
+import { START_MS } from "../../../test/support/testServices";
+import { DAY_MS } from "../../domain/calendar/localDate";
 import {
   selectCachedTrails,
   selectParkList,
@@ -11,27 +10,23 @@ import {
 } from "./catalogSelectors";
 import { loadParks, loadTrails, refreshParks, refreshTrails } from "./catalogThunks";
 
-const START_MS = Date.parse("2027-01-11T10:00:00Z");
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 let server;
 let services;
 let store;
-let closeStore;
+let terminate;
 
 const getCache = (parkId = "yose") => selectCachedTrails(store.getState(), parkId);
 const getTrailsRequest = () => selectTrailsRequest(store.getState(), "yose");
 
 beforeEach(async () => {
   server = await startNpsServer();
-  services = createFakeServices(new FakeClock(START_MS), createLocalNpsClient(server.url));
-  ({ store, close: closeStore } = await openStore(services));
+  ({ store, services, terminate } = await openTestStore({ npsServerUrl: server.url }));
   await store.dispatch(loadParks());
   server.requests.length = 0;
 });
 
 afterEach(async () => {
-  closeStore();
+  await terminate();
   await server.close();
 });
 
