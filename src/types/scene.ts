@@ -9,7 +9,7 @@ export type Shape = readonly Polygon[];
 /** `#RRGGBB` or `#RRGGBBAA`. */
 export type HexColor = `#${string}`;
 
-export interface GradientStop {
+interface GradientStop {
   y: number;
   color: HexColor;
 }

@@ -2,7 +2,7 @@ import type { HexColor, Layer, Scene } from "../../types/scene";
 import { scaleChannels } from "./colors";
 
 /** The relative change of red, green and blue at full warmth. */
-const CHANNEL_CHANGES = [0.17, 0.01, -0.13];
+const CHANNEL_CHANGES = [0.17, -0.02, -0.08];
 /** How far the sun sinks at full warmth, in artboard units. */
 const SUN_DESCENT = 10;
 

@@ -84,7 +84,7 @@ export function createAcadiaScene(): Scene {
       ),
       createDetail(
         "#FFFFFFB3",
-        drawWisps("78,208,26,1.4 160,222,24,2 182,207,16,1.4 40,222,34,1.2"),
+        drawWisps("78,208,26,1.4 140,226,24,2 160,211,16,1.4 40,222,34,1.2"),
       ),
     ],
     foreground: [

@@ -61,9 +61,10 @@ export function createBryceCanyonScene(): Scene {
         clipLeft(hammer, "223,66 221,100 223,130 220,160 224,190 216,240", 0.8),
       ),
       createLayer("#FFF0DA59", drawStrata([...nearRow, ...hammer], "70,8 124,6 150,4 178,5")),
+      createLayer("#7A3630", drawRidge("0,218 60,222 130,232 200,236 280,230 340,222 400,218")),
       createLayer(
         "#1F3436",
-        placeMotifs(drawConifer, "146,238,44 262,240,40 84,240,36 334,238,42"),
+        placeMotifs(drawConifer, "100,240,40 262,240,40 74,238,30 334,238,42"),
       ),
     ],
     foreground: [...placeMotifs(drawConifer, "392,236,84"), ...placeMotifs(drawPine, "12,238,70")],

@@ -6,6 +6,7 @@ import {
   createLayer,
   drawBoxes,
   drawBroadleaf,
+  drawBroadleafTrunk,
   drawCloud,
   drawFarBroadleaf,
   drawForest,
@@ -67,6 +68,7 @@ export function createCapitolReefScene(): Scene {
       createLayer("#3F6B3E", drawForest(drawFarBroadleaf, "0,192 Q200,196 400,188", 44, 17)),
       createLayer(["#A9BE58", "#4C7A3C", 238], drawPlane(200)),
       createLayer("#F9CBD2", placeMotifs(drawBroadleaf, orchard)),
+      createDetail("#5C4238", placeMotifs(drawBroadleafTrunk, orchard)),
       createLayer("#A5805E", drawPath("222,220 222,198 240,178 258,198 258,220")),
       createLayer(
         "#5C4238",

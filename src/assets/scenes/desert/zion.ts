@@ -5,6 +5,7 @@ import {
   createLayer,
   drawBoulder,
   drawBroadleaf,
+  drawBroadleafTrunk,
   drawCloud,
   drawFarBroadleaf,
   drawForest,
@@ -78,7 +79,8 @@ export function createZionScene(): Scene {
           "188,194 Q160,202 184,212 Q190,222 130,242 278,242 Q276,220 218,208 Q192,201 204,194",
         ),
       ),
-      createLayer("#C9B23E", placeMotifs(drawBroadleaf, cottonwoods)),
+      createLayer("#D4B840", placeMotifs(drawBroadleaf, cottonwoods)),
+      createDetail("#4A3A2A", placeMotifs(drawBroadleafTrunk, cottonwoods)),
       createLayer(
         "#213C32",
         drawForest(drawShrub, "0,212 Q80,218 146,242", 12, 14),

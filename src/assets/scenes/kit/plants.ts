@@ -39,10 +39,15 @@ export function drawFarBroadleaf(random: Random): Shape {
   return [createEllipse([0, -42], random(42, 60), 55, 12)];
 }
 
+/** The trunk of `drawBroadleaf`, to draw over it in another color. */
+export function drawBroadleafTrunk(): Shape {
+  return drawStrokes("0,4 1,-25 -1,-60 M0,-22 -12,-36 -24,-48 M1,-26 14,-38 22,-48", 6, 2);
+}
+
 export function drawBroadleaf(random: Random): Shape {
   const centers = parseLine("0,-83 -19,-69 19,-70 0,-60 -28,-50 27,-49");
   return [
-    ...drawStrokes("0,4 1,-25 -1,-60 M0,-22 -12,-36 -24,-48 M1,-26 14,-38 22,-48", 6, 2),
+    ...drawBroadleafTrunk(),
     ...centers.map(center => createLobes(random, center, random(17, 22), random(13, 17))),
   ];
 }

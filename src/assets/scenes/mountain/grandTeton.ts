@@ -5,6 +5,7 @@ import {
   createLayer,
   drawBoxes,
   drawBroadleaf,
+  drawBroadleafTrunk,
   drawCloud,
   drawConifer,
   drawFacets,
@@ -27,6 +28,7 @@ export function createGrandTetonScene(): Scene {
   const snowline =
     "0,120 70,122 84,138 96,122 124,142 134,112 152,146 170,118 184,132 196,92 210,136 224,108 240,142 250,112 276,138 288,116 312,144 330,120 400,118";
   const litFaces = drawFacets(skyline, "left", 176);
+  const cottonwoods = "66,199,26 86,199,34 106,198,22 322,200,38 346,200,28";
   return {
     sky: ["#1A2550", "#505C96", "#D99CA8", "#FDD3AE"],
     sun: { x: 312, y: 66, radius: 8, color: "#FDEFE0" },
@@ -41,10 +43,8 @@ export function createGrandTetonScene(): Scene {
         drawForest(drawFarConifer, "0,176 Q110,170 200,186 Q310,170 400,178", 100, 9),
       ),
       createLayer(["#D9A55A", "#6E5B3A", 240], drawPlane(194)),
-      createLayer(
-        "#E9A63C",
-        placeMotifs(drawBroadleaf, "66,199,26 86,199,34 106,198,22 322,200,38 346,200,28"),
-      ),
+      createLayer("#E9A63C", placeMotifs(drawBroadleaf, cottonwoods)),
+      createDetail("#5A3C30", placeMotifs(drawBroadleafTrunk, cottonwoods)),
       createDetail("#5E5A3C99", scatterWithin(drawShrub, drawBoxes("0,208,400,28"), 46, 4)),
       createLayer(
         "#A85F38",

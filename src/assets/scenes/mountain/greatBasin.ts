@@ -23,7 +23,7 @@ export function createGreatBasinScene(): Scene {
   const peak = drawRidge(
     "0,170 40,148 76,118 92,114 112,136 128,130 142,102 160,96 200,128 260,156 330,166 400,158",
   );
-  const galaxy = drawPath("10,170 Q110,30 330,-90 400,-60 Q190,40 80,180");
+  const galaxy = drawPath("10,170 90,80 200,0 400,-140 400,-70 230,50 140,120 80,180");
   const trunk = [
     ...drawPath(
       "232,232 Q256,214 250,190 Q242,166 258,146 278,148 Q268,168 280,188 Q288,214 312,232",
@@ -45,9 +45,12 @@ export function createGreatBasinScene(): Scene {
     layers: [
       createLayer(
         "#B9B0F214",
-        drawPath("0,180 70,90 170,10 340,-110 400,-50 230,50 130,130 90,180", 5),
+        drawPath("0,180 70,90 170,10 420,-170 430,-70 230,50 130,130 90,180", 5),
       ),
-      createDetail("#D5C4FF1A", drawPath("40,170 100,90 200,14 360,-90 214,40 120,116 70,176", 5)),
+      createDetail(
+        "#D5C4FF1A",
+        drawPath("40,170 100,90 200,14 420,-140 420,-104 214,40 120,116 70,176", 5),
+      ),
       createGlow("#E2C9FF59", 130, 76, 70),
       createLayer(
         "#FFFFFFB3",

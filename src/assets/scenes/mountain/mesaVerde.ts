@@ -36,6 +36,10 @@ export function createMesaVerdeScene(): Scene {
         drawStrata(cliff, "90,1.5 100,2.5 140,1.5 166,2", -6),
         scatterWithin(drawStreak, drawBoxes("30,88,350,12"), 40, 34),
       ),
+      createLayer(
+        "#A55A3899",
+        drawPath("0,132 30,126 60,128 120,114 210,104 300,112 360,126 400,124 400,220 0,220", 1.2),
+      ),
       createLayer(["#2E1820", "#74392E"], alcove),
       createLayer(
         "#B06E48",

@@ -12,10 +12,8 @@ import {
   drawForest,
   drawPath,
   drawRidge,
-  drawStreak,
   drawStrokes,
   placeMotifs,
-  scatterWithin,
 } from "../kit";
 
 function drawElk(): Shape {
@@ -63,9 +61,12 @@ export function createRockyMountainScene(): Scene {
         ),
       ),
       createDetail(
-        "#A5686E99",
-        scatterWithin(drawStreak, drawPath("196,62 218,59 224,92 190,96"), 16, 30),
-        drawStrokes("186,102 228,96", 1.2),
+        "#A5686E80",
+        drawStrokes(
+          "199,62 196,84 197,108 M208,60 207,88 210,116 M216,60 217,86 222,106",
+          2.6,
+          0.3,
+        ),
       ),
       createLayer(
         "#F7F8FF",

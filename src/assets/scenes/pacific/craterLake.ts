@@ -28,7 +28,7 @@ import {
 export function createCraterLakeScene(): Scene {
   const skyline =
     "0,104 34,96 62,110 104,106 134,114 176,108 204,114 250,110 292,88 318,108 352,100 400,108";
-  const shoreline = "0,152 Q200,132 400,152";
+  const shoreline = "0,152 66,146.5 133,143 200,142 267,143 334,146.5 400,152";
   const rim = clipAbove(drawRidge(skyline), shoreline);
   const island = drawPath(
     "100,200 136,192 164,184 196,156 204,154 210,156 220,154 252,183 286,193 302,200 250,205 190,206 150,203",

@@ -27,7 +27,7 @@ export function createSequoiaScene(): Scene {
   );
   const foliage = placeMotifs(
     drawShrub,
-    "150,52,34 116,26,40 286,40,-38 322,14,40 40,44,38 376,60,-30 196,4,46 250,-10,44 70,-16,50 0,4,44 392,-6,50 140,-50,56 300,-66,60 20,-90,60 220,-110,64",
+    "150,52,34 116,26,40 286,40,-38 322,14,40 40,44,38 376,60,-30 70,-16,44 0,4,44 392,-6,50 142,-34,46 290,-46,48 20,-70,54 356,-80,50 110,-96,50",
   );
   return {
     sky: ["#0B2220", "#2A5444", "#9DB074", "#F5DF9A"],
@@ -42,6 +42,14 @@ export function createSequoiaScene(): Scene {
         scatterAlong(drawConifer, "0,200 400,200", 22, 76),
       ),
       createLayer("#557F58", drawForest(drawConifer, "0,202 Q200,196 400,204", 26, 38)),
+      createLayer(
+        "#4F2A1C",
+        drawStrokes(
+          "184,74 Q156,74 150,46 M252,62 Q284,62 286,36 M70,66 Q44,62 40,40 M344,80 Q370,78 376,56",
+          8,
+          4,
+        ),
+      ),
       createLayer("#7E4A32", neighbors),
       createLayer(
         "#BC7A46",
@@ -67,22 +75,16 @@ export function createSequoiaScene(): Scene {
         drawPath("212,231 Q220,212 223,186 Q228,214 236,231"),
       ),
       createDetail("#3B171259", scatterWithin(drawStreak, drawBoxes("184,-20,68,190"), 44, 44)),
-      createLayer(
-        "#2A1A16",
-        drawStrokes(
-          "184,74 Q156,74 150,46 M252,62 Q284,62 286,36 M66,66 Q44,62 40,40 M344,80 Q370,78 376,56",
-          8,
-          4,
-        ),
-      ),
-      createLayer(["#0C2620", "#1F4F37"], foliage),
+      createLayer("#1B4632", foliage),
       createDetail(
         "#3A6E44",
         placeMotifs(
           drawShrub,
-          "134,58,15 164,56,12 100,30,16 272,46,14 304,42,13 24,50,15 366,66,12",
+          "128,-28,18 276,-40,18 56,-10,17 134,58,15 164,56,12 100,30,16 272,46,14 304,42,13 24,50,15 366,66,12",
         ),
       ),
+      createDetail(["#0A1C1A", "#0A1C1A00"], drawBoxes("0,-190,400,240")),
+      createDetail("#0A1C1A", drawBoxes("0,-420,400,231")),
       createLayer(
         "#D8B779",
         drawStrokes(

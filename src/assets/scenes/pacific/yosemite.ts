@@ -33,8 +33,8 @@ export function createYosemiteScene(): Scene {
     hasStars: true,
     clouds: createLayer("#FFDDB866", placeMotifs(drawCloud, "62,88,84 334,78,-66")),
     layers: [
-      createLayer(["#AE8F9C", "#E9BE9E", 190], drawRidge(range)),
-      createDetail("#FFDDB473", drawFacets(range, "left", 172)),
+      createLayer(["#A48BA0", "#9AA3A8", 200], drawRidge(range)),
+      createDetail("#FFDDB447", drawFacets(range, "left", 172)),
       createLayer(["#4B6282", "#8394A0", 205], dome),
       createDetail("#8D9DB466", clipAbove(dome, "238,62 Q284,80 304,142 350,162 400,182")),
       createLayer(["#FFCB96", "#CF9C88", 205], face),
