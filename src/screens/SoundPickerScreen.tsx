@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../components/Common/AppText";
 import { IconTile } from "../components/Common/IconTile";
 import { Screen } from "../components/Common/Screen";
@@ -11,23 +11,19 @@ import { SoundChoice } from "../components/Sound/SoundChoice";
 import { VolumeSlider } from "../components/Sound/VolumeSlider";
 import { PREVIEW_DURATION_MS } from "../domain/sound/playback";
 import { useAppDispatch, useAppSelector } from "../hooks/useAppStore";
+import { useGridLayout } from "../hooks/useGridLayout";
 import { soundEnabledChanged } from "../store/lastSetup/lastSetupSlice";
 import { leaveSoundPicker } from "../store/sound/soundThunks";
 import { spacing } from "../theme/tokens";
 import { SOUND_IDS } from "../types/sound";
 
-/** Above this scale a sound's name no longer fits half of the screen. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+/** At a font scale of 1, the width at which the longest word of a sound's name fits. */
+const MIN_CARD_WIDTH = 116;
 
 export function SoundPickerScreen() {
   const dispatch = useAppDispatch();
   const soundEnabled = useAppSelector(state => state.lastSetup.soundEnabled);
-  const { width, fontScale } = useWindowDimensions();
-  const contentWidth = width - 2 * spacing.lg;
-  const cardWidth =
-    fontScale > MAX_TWO_COLUMN_FONT_SCALE
-      ? contentWidth
-      : Math.floor((contentWidth - spacing.md) / 2);
+  const { cardWidth } = useGridLayout(MIN_CARD_WIDTH);
 
   useFocusEffect(useCallback(() => () => dispatch(leaveSoundPicker()), [dispatch]));
 

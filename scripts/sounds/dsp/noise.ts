@@ -14,7 +14,7 @@ import {
 /** Fully independent channels sound hollow on headphones, and identical ones sound narrow. */
 const SHARED_NOISE_GAIN = 0.7;
 
-export function createWhiteNoise(random: Random, durationSec: number): Signal {
+function createWhiteNoise(random: Random, durationSec: number): Signal {
   return renderCurve(durationSec, () => random.getUniform(-1, 1));
 }
 
