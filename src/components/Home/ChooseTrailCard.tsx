@@ -18,6 +18,11 @@ export function ChooseTrailCard() {
         icon="map-search-outline"
         onPress={() => navigation.navigate("ParkPicker")}
       />
+      <Button
+        variant="link"
+        label="Plan a hike"
+        onPress={() => navigation.navigate("SessionSetup")}
+      />
     </Card>
   );
 }

@@ -1,0 +1,45 @@
+import { FakeClock } from "../../../dev/fakes/FakeClock";
+import { createSampleHistory } from "../../../dev/scenarios/sampleHistory";
+import { getFiveMileTrail } from "../../../dev/scenarios/sampleTrails";
+import { START_MS } from "../../../test/support/testServices";
+import { suggestNextTrails } from "./suggestNextTrails";
+import { summarizeHistory } from "./summarizeHistory";
+
+const finishedTrail = getFiveMileTrail();
+const createTrail = (id, overrides = {}) => ({ ...finishedTrail, id, ...overrides });
+
+function suggestIds(catalogTrails, otherHikes = []) {
+  const hikes = [...otherHikes, { trail: finishedTrail, plannedMin: 120 }];
+  const summary = summarizeHistory(createSampleHistory(new FakeClock(START_MS), hikes));
+  return suggestNextTrails({ finishedTrail, catalogTrails, summary, plannedMin: 25 }).map(
+    ({ id }) => id,
+  );
+}
+
+it("omits finished trails", () => {
+  expect(suggestIds([finishedTrail, createTrail("new")])).toEqual(["new"]);
+});
+
+it("puts a trail that is underway first", () => {
+  const underwayTrail = createTrail("underway", { parkId: "zion" });
+
+  expect(suggestIds([createTrail("new"), underwayTrail], [{ trail: underwayTrail }])).toEqual([
+    "underway",
+    "new",
+  ]);
+});
+
+it("prefers the park of the finished trail", () => {
+  expect(suggestIds([createTrail("far", { parkId: "zion" }), createTrail("near")])).toEqual([
+    "near",
+    "far",
+  ]);
+});
+
+it("keeps the three lengths nearest to three sessions", () => {
+  const trails = [0.3, 2, 3, 4, 40].map(lengthMiles =>
+    createTrail(`${lengthMiles}`, { lengthMiles }),
+  );
+
+  expect(suggestIds(trails)).toEqual(["3", "4", "2"]);
+});

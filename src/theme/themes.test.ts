@@ -1,0 +1,24 @@
+import { hex as getContrastRatio } from "wcag-contrast";
+import { darkTheme, lightTheme } from "./themes";
+
+const AA_TEXT_RATIO = 4.5;
+const TEXT_ROLES = ["text", "textSecondary", "accentText", "reward", "danger"];
+const GROUND_ROLES = ["background", "surface", "surfaceRaised"];
+const ROLE_PAIRS = [
+  ...TEXT_ROLES.flatMap(textRole => GROUND_ROLES.map(groundRole => [textRole, groundRole])),
+  ["text", "surfaceSelected"],
+  ["onAccent", "accent"],
+  ["onDanger", "danger"],
+  ["onRewardFill", "rewardFill"],
+];
+
+describe.each([
+  ["dark", darkTheme],
+  ["light", lightTheme],
+])("%s theme", (_name, { colors }) => {
+  it.each(ROLE_PAIRS)("has AA contrast for %s on %s", (textRole, groundRole) => {
+    expect(getContrastRatio(colors[textRole], colors[groundRole])).toBeGreaterThanOrEqual(
+      AA_TEXT_RATIO,
+    );
+  });
+});
