@@ -42,7 +42,7 @@ export function createCongareeScene(): Scene {
         scatterWithin(drawRipple, drawBoxes("0,174,400,54"), 26, 26),
       ),
       createLayer(
-        "#1C4744",
+        "#17413F",
         trunks,
         placeMotifs(drawCypressKnee, "44,212,14 116,208,11 254,212,13 264,216,8 340,216,15"),
       ),
@@ -63,9 +63,25 @@ export function createCongareeScene(): Scene {
         ),
       ),
       createLayer(
-        "#123838",
+        "#1B4D46",
         drawBoxes("0,-420,400,456"),
         scatterAlong(drawCanopy, "0,34 100,44 200,26 300,44 400,34", 26, 24),
+      ),
+      createDetail(
+        "#17413F",
+        drawStrokes("84,60 84,-200 M300,60 300,-200", 16, 12),
+        drawStrokes(
+          "84,20 Q110,-20 170,-50 M300,10 Q270,-30 220,-70 M84,0 Q50,-20 10,-60 M300,24 Q340,0 390,-40",
+          9,
+          3,
+        ),
+        drawBoxes("0,-420,400,360"),
+        scatterAlong(drawCanopy, "0,-44 200,-62 400,-44", 14, 34),
+      ),
+      createDetail(
+        "#0D2B2E",
+        drawBoxes("0,-420,400,296"),
+        scatterAlong(drawCanopy, "0,-116 200,-140 400,-116", 11, 42),
       ),
       createDetail(
         "#6F9C7C99",
