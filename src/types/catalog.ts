@@ -17,7 +17,7 @@ export const parkSchema = z.object({
 });
 export type Park = z.infer<typeof parkSchema>;
 
-export const trailSchema = z.object({
+const trailSchema = z.object({
   /** Derived from `parkId` and the normalized name, so it is stable across refreshes. */
   id: z.string(),
   parkId: z.string(),
@@ -30,7 +30,7 @@ export const trailSchema = z.object({
 });
 export type Trail = z.infer<typeof trailSchema>;
 
-export const trailSourceSchema = z.enum(["mapService", "thingsToDo", "places"]);
+const trailSourceSchema = z.enum(["mapService", "thingsToDo", "places"]);
 export type TrailSource = z.infer<typeof trailSourceSchema>;
 
 export const parkTrailsSchema = z.object({

@@ -32,6 +32,12 @@ export function ChipGroup<Value extends string>(props: Props<Value>) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  chips: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   row: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
 });

@@ -20,7 +20,7 @@ interface Props {
   onPress: (parkId: string) => void;
 }
 
-const THUMBNAIL_HEIGHT = 136;
+const THUMBNAIL_ASPECT_RATIO = 1.3;
 
 export const ParkCard = memo(function ParkCard(props: Props) {
   const { park, width, isStamped, isUnderway, onPress } = props;
@@ -72,7 +72,7 @@ export function ParkCardSkeleton({ width }: { width: number }) {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: { flexGrow: 1, gap: 0, padding: 0, overflow: "hidden" },
-    thumbnail: { height: THUMBNAIL_HEIGHT, backgroundColor: colors.surfaceRaised },
+    thumbnail: { aspectRatio: THUMBNAIL_ASPECT_RATIO, backgroundColor: colors.surfaceRaised },
     marks: {
       position: "absolute",
       top: spacing.sm,

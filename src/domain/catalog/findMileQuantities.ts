@@ -19,6 +19,7 @@ const REWRITES: [RegExp, string][] = [
   [/[ -]and[ -](?:a|1)[ -]half\b/gi, " 1/2"],
   [/[ -]and[ -](?:a|1)[ -]quarter\b/gi, " 1/4"],
   [/\b(?:and[ -])?3[ -]quarters?\b/gi, "3/4"],
+  [/\b(\d)[ -]thirds?\b/gi, "$1/3"],
   [/\b(\d)[ -]tenths?\b/gi, "$1/10"],
   [/\b(?:1[ -])?half(?=(?:[ -]an?)?[ -]mile)/gi, "1/2"],
   [/\b(?:1[ -])?quarter(?=(?: of)?(?: a)?[ -]mile)/gi, "1/4"],

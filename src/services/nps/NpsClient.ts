@@ -1,6 +1,6 @@
 import type { CatalogFailure, Park, ParkTrails } from "../../types/catalog";
 
-export interface FetchedTrails extends ParkTrails {
+interface FetchedTrails extends ParkTrails {
   /** The failure of a source if `isComplete` is false, otherwise null. */
   failure: CatalogFailure | null;
 }
