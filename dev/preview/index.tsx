@@ -1,4 +1,5 @@
 import { createRoot } from "react-dom/client";
+import { Dimensions } from "react-native";
 import { DevApp } from "../DevApp";
 import type { DevEnvironment } from "../DevEnvironment";
 import { DevPanel } from "../panel/DevPanel";
@@ -8,6 +9,8 @@ declare global {
   interface Window {
     /** Lets Playwright operate the stand-ins. */
     devEnvironment: DevEnvironment;
+    /** Sets the `fontScale` that screens read when they mount. react-native-web fixes it at 1. */
+    setFontScale: (fontScale: number) => void;
   }
 }
 
@@ -20,6 +23,7 @@ function getElement(id: string): HTMLElement {
 async function startPreview(): Promise<void> {
   const environment = createBrowserEnvironment();
   window.devEnvironment = environment;
+  window.setFontScale = fontScale => Object.assign(Dimensions.get("window"), { fontScale });
   const scenarioName = new URLSearchParams(location.search).get("scenario");
   if (scenarioName === null) {
     // No change: the reply tells the panel how the server's switches are set.

@@ -28,5 +28,6 @@ export async function emulateTextScale(page: Page, textScale: number): Promise<v
   });
   const inputScale = Math.min(textScale, getMaxFontScale(typography.body.fontSize));
   rules.push(`input { font-size: ${typography.body.fontSize * inputScale}px !important; }`);
+  await page.evaluate(fontScale => window.setFontScale(fontScale), textScale);
   await page.addStyleTag({ content: rules.join("\n") });
 }

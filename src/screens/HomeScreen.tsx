@@ -25,7 +25,7 @@ export function HomeScreen() {
       scene={
         <SceneHero
           parkId={trail?.parkId ?? WELCOME_PARK_ID}
-          heightFraction={trail ? 0.43 : 0.52}
+          heightFraction={0.43}
           hiker={isTrailFinished ? "resting" : "standing"}>
           <LargeTitle
             isOnScene

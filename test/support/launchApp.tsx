@@ -7,6 +7,9 @@ import {
   type TestServices,
 } from "./testServices";
 
+/** Covers a transition of React Navigation, whose native animation is mocked to take 16 ms. */
+const TRANSITION_MS = 60;
+
 /** Runs `change` inside `act`, and waits for the work that it starts. */
 export async function applyChange(change: () => unknown = () => {}): Promise<void> {
   await act(async () => void change());
@@ -41,6 +44,7 @@ export function advanceTime(services: TestServices, durationMs: number): Promise
 export async function press(name: string | RegExp, role = "button"): Promise<void> {
   const control = await screen.findByRole(role, { name });
   await applyChange(() => fireEvent.press(control));
+  await act(() => new Promise(resolve => setTimeout(resolve, TRANSITION_MS)));
 }
 
 export function typeText(label: string, text: string): Promise<void> {

@@ -6,7 +6,8 @@ import { spacing } from "../../theme/tokens";
 import { ParkScene } from "../Scene/ParkScene";
 
 const ESTIMATED_TITLE_HEIGHT = 62;
-const MIN_LANDSCAPE_HEIGHT = 140;
+/** The least share of the window's height that stays free of the title. */
+const MIN_LANDSCAPE_FRACTION = 0.25;
 
 interface Props {
   parkId: string;
@@ -22,7 +23,10 @@ export function SceneHero({ parkId, heightFraction, hiker, children }: Props) {
   const window = useWindowDimensions();
   const [titleHeight, handleLayout] = useMeasuredHeight(ESTIMATED_TITLE_HEIGHT);
   const overlayHeight = insets.top + titleHeight;
-  const height = Math.max(window.height * heightFraction, overlayHeight + MIN_LANDSCAPE_HEIGHT);
+  const height = Math.max(
+    window.height * heightFraction,
+    overlayHeight + window.height * MIN_LANDSCAPE_FRACTION,
+  );
   return (
     <ParkScene
       parkId={parkId}

@@ -29,12 +29,14 @@ export function NextTrails({ finishedTrail, onSelected }: Props) {
     const lengthSec = getLengthSec(trail);
     const distanceSec = progressByTrailId.get(trail.id)?.distanceSec ?? 0;
     const remainingSec = lengthSec - distanceSec;
-    const miles = `${formatMiles(convertSecToMiles(remainingSec))} mi${distanceSec ? " to go" : ""}`;
+    const miles = `${formatMiles(convertSecToMiles(remainingSec))} mi`;
+    const extent =
+      distanceSec > 0 ? `${miles} to go` : `${miles} · ${formatDuration(remainingSec)}`;
     return (
       <ListRow
         key={trail.id}
         title={trail.name}
-        subtitle={`${trail.parkName} · ${miles} · ${formatDuration(remainingSec)}`}
+        subtitle={`${trail.parkName} · ${extent}`}
         leading={
           <RouteThumbnail
             encodedRoute={trail.encodedRoute}

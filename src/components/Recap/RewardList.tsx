@@ -35,10 +35,7 @@ export function RewardList({ recap }: { recap: Recap }) {
         </RewardRow>
       )}
       {newMilestones.map(({ thresholdMiles, name }) => (
-        <RewardRow
-          key={thresholdMiles}
-          overline="Milestone unlocked"
-          title={`${thresholdMiles} ${thresholdMiles === 1 ? "mile" : "miles"} · ${name}`}>
+        <RewardRow key={thresholdMiles} overline={`${thresholdMiles}-mile milestone`} title={name}>
           <MilestoneBadge thresholdMiles={thresholdMiles} isUnlocked size={BADGE_SIZE} />
         </RewardRow>
       ))}

@@ -1,4 +1,7 @@
-import type { ShieldAvailability } from "../../domain/shield/shieldAvailability";
+import {
+  MAX_SHIELD_ITEM_COUNT,
+  type ShieldAvailability,
+} from "../../domain/shield/shieldAvailability";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectShieldAvailability } from "../../store/device/deviceSelectors";
 import type { RootState } from "../../store/storeTypes";
@@ -7,12 +10,12 @@ import { Notice } from "../Common/Notice";
 const SHIELD_MESSAGES: Partial<Record<ShieldAvailability, string>> = {
   revoked: "Screen Time access was turned off, so apps aren't shielded.",
   noSelection: "No apps are chosen, so nothing is shielded on this hike.",
-  tooMany: "iOS shields 50 apps at most, so nothing is shielded on this hike.",
+  tooMany: `iOS shields ${MAX_SHIELD_ITEM_COUNT} apps at most, so nothing is shielded on this hike.`,
 };
 
 function selectShieldMessage(state: RootState): string | undefined {
   if (!state.lastSetup.shieldOn) return undefined;
-  if (state.status.hasFailed.shield) return "Your apps couldn't be shielded. The hike goes on.";
+  if (state.status.hasFailed.shield) return "Your apps couldn't be shielded.";
   return SHIELD_MESSAGES[selectShieldAvailability(state)];
 }
 
@@ -27,14 +30,14 @@ export function ServiceNotices() {
         <Notice
           tone="warning"
           icon="cellphone-lock"
-          message="The Lock Screen timer isn't available. The hike goes on."
+          message="The Lock Screen timer isn't available."
         />
       )}
       {hasFailed.notifier && (
         <Notice
           tone="warning"
           icon="bell-off-outline"
-          message="We couldn't set an alert for the end. The hike goes on."
+          message="We couldn't set an alert for the end."
         />
       )}
     </>

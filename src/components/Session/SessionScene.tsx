@@ -13,7 +13,7 @@ import { Countdown } from "./Countdown";
 import { SessionTopBar } from "./SessionTopBar";
 
 const ESTIMATED_OVERLAY_HEIGHT = 180;
-const MIN_LANDSCAPE_HEIGHT = 130;
+const MIN_LANDSCAPE_HEIGHT = 150;
 const LIGHT_STEP_PERCENT = 5;
 
 interface Props {
