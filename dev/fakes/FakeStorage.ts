@@ -32,13 +32,19 @@ export class FakeStorage extends ObservableFake<FakeStorageState> implements Key
   }
 
   async setItem(key: string, value: string): Promise<void> {
-    if (this.state.failsToWrite)
-      throw new Error(`FakeStorage: failsToWrite is true for key ${key}`);
+    this.assertWritable(key);
     this.items.set(key, value);
     this.writes.push({ key, characterCount: value.length });
   }
 
   async removeItem(key: string): Promise<void> {
+    this.assertWritable(key);
     this.items.delete(key);
+  }
+
+  private assertWritable(key: string): void {
+    if (this.state.failsToWrite) {
+      throw new Error(`FakeStorage: failsToWrite is true for key ${key}`);
+    }
   }
 }

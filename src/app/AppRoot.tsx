@@ -6,6 +6,8 @@ import { Provider } from "react-redux";
 import { UnsavedChangesLayout } from "../components/Recovery/UnsavedChangesLayout";
 import { ServicesContext } from "../hooks/useServices";
 import { RootNavigator } from "../navigation/RootNavigator";
+import { RenderErrorScreen } from "../screens/RenderErrorScreen";
+import { SlowLaunchScreen } from "../screens/SlowLaunchScreen";
 import { StorageRecoveryScreen } from "../screens/StorageRecoveryScreen";
 import type { AppServices } from "../services/AppServices";
 import { darkTheme } from "../theme/themes";
@@ -16,23 +18,32 @@ import { useOpenStore } from "./useOpenStore";
 
 /** The whole app. Entry points differ only in the `services` that they pass. */
 export function AppRoot({ services }: { services: AppServices }) {
-  const { result, retry } = useOpenStore(services);
+  const { launch, isRetrying, retry } = useOpenStore(services);
+  const hasContent = launch.status !== "opening";
 
   useEffect(() => {
-    if (result) void services.system.hideLaunchScreen();
-  }, [result, services]);
+    if (hasContent) void services.system.hideLaunchScreen();
+  }, [hasContent, services]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ServicesContext value={services}>
-          {result?.status === "unreadable" && (
+          {hasContent && launch.status !== "ready" && (
             <ThemeProvider appearance="system">
-              <StorageRecoveryScreen failures={result.failures} onRetry={retry} />
+              {launch.status === "slow" && <SlowLaunchScreen />}
+              {launch.status === "failed" && <RenderErrorScreen onRetry={retry} />}
+              {launch.status === "unreadable" && (
+                <StorageRecoveryScreen
+                  failures={launch.failures}
+                  isRetrying={isRetrying}
+                  onRetry={retry}
+                />
+              )}
             </ThemeProvider>
           )}
-          {result?.status === "ready" && (
-            <Provider store={result.store}>
+          {launch.status === "ready" && (
+            <Provider store={launch.store}>
               <AppearanceProvider>
                 <ErrorBoundary>
                   <ClockTickProvider>

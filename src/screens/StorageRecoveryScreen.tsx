@@ -1,35 +1,28 @@
-import { Button } from "../components/Common/Button";
 import { EmptyState } from "../components/Common/EmptyState";
 import { Screen } from "../components/Common/Screen";
-import { useServices } from "../hooks/useServices";
-import { setAsideSlice } from "../store/persistence/setAsideSlice";
-import type { ReadFailure } from "../store/persistence/SliceStorage";
+import { CorruptDataActions } from "../components/Recovery/CorruptDataActions";
+import { describeFailures } from "../components/Recovery/recoveryTexts";
+import type { ReadFailure } from "../store/persistence/readSlice";
 
 interface Props {
   failures: ReadFailure[];
+  isRetrying: boolean;
   onRetry: () => void;
 }
 
-export function StorageRecoveryScreen({ failures, onRetry }: Props) {
-  const services = useServices();
-  const corruptFailures = failures.filter(({ reason }) => reason === "corrupt");
-
-  async function continueWithoutData(): Promise<void> {
-    await Promise.all(corruptFailures.map(({ sliceName }) => setAsideSlice(services, sliceName)));
-    onRetry();
-  }
-
+/** Replaces the app while stored data cannot be read. It writes only after a confirmation. */
+export function StorageRecoveryScreen({ failures, isRetrying, onRetry }: Props) {
+  const isOnlyCorrupt = failures.every(failure => failure.status === "corrupt");
   return (
-    <Screen>
+    <Screen
+      footer={
+        isOnlyCorrupt && <CorruptDataActions corruptSlices={failures} onSetAside={onRetry} />
+      }>
       <EmptyState
         illustration="recovery"
-        title="Your journey didn't load"
-        message="Nothing has been changed or deleted."
-        action={{ label: "Try again", onPress: onRetry }}>
-        {corruptFailures.length > 0 && (
-          <Button variant="link" label="Continue without it" onPress={continueWithoutData} />
-        )}
-      </EmptyState>
+        {...describeFailures(failures)}
+        action={{ label: "Try again", isLoading: isRetrying, onPress: onRetry }}
+      />
     </Screen>
   );
 }

@@ -1,17 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
-import { saveChanges } from "../../store/persistence/saveChanges";
+import { useAppSelector } from "../../hooks/useAppStore";
 import type { Theme } from "../../theme/themes";
 import { useStyles } from "../../theme/useStyles";
-import { Notice } from "../Common/Notice";
 import { ScreenFooter } from "../Common/ScreenFooter";
+import { UnsavedChangesNotice } from "./UnsavedChangesNotice";
 
 /** Shows a notice below every screen for as long as a write has failed. */
 export function UnsavedChangesLayout({ children }: { children: ReactNode }) {
   const styles = useStyles(createStyles);
-  const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const hasUnsavedChanges = useAppSelector(state => state.status.hasUnsavedChanges);
   return (
@@ -21,12 +19,7 @@ export function UnsavedChangesLayout({ children }: { children: ReactNode }) {
       </SafeAreaInsetsContext>
       {hasUnsavedChanges && (
         <ScreenFooter>
-          <Notice
-            icon="content-save-alert-outline"
-            tone="error"
-            message="Your latest changes aren't saved. Your iPhone may be out of space."
-            action={{ label: "Save again", onPress: () => void dispatch(saveChanges()) }}
-          />
+          <UnsavedChangesNotice />
         </ScreenFooter>
       )}
     </View>

@@ -86,7 +86,10 @@ export function startBreak(): AppThunk {
 
 /** Releases the ended session once it is saved in history. After a failed write, Recap stays. */
 export function dismissRecap(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { saveState }) => {
-    if (await saveState()) dispatch(recapDismissed());
+  return async (dispatch, getState, { saveState }) => {
+    const session = selectActiveSession(getState());
+    if (!session || isInProgress(session) || !(await saveState())) return;
+    // A session that replaced this one during the write may not be saved yet.
+    if (selectActiveSession(getState())?.id === session.id) dispatch(recapDismissed());
   };
 }

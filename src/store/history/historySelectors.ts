@@ -5,9 +5,11 @@ import { getRecentIntentions } from "../../domain/session/recentIntentions";
 import type { History } from "../../types/history";
 import type { RootState } from "../storeTypes";
 
-export function selectHistory(state: RootState): History {
-  return state.history;
-}
+/** Selects by field, since redux-persist copies the slice object at each `saveState`. */
+export const selectHistory = createSelector(
+  [(state: RootState) => state.history.attempts, (state: RootState) => state.history.sessions],
+  (attempts, sessions): History => ({ attempts, sessions }),
+);
 
 /** Totals, progress by trail, stamps and minutes by day. */
 export const selectHistorySummary = createSelector([selectHistory], summarizeHistory);

@@ -20,20 +20,19 @@ export function startDeviceListener(
   function handleActivity(activity: AppActivity): void {
     dispatch(reconcileSession());
     dispatch(activityChanged(activity));
-    if (activity === "active") {
-      void dispatch(refreshDeviceState());
-      void dispatch(refreshEntitlement());
-    } else {
-      void dispatch(saveChanges());
-    }
+    // Saves before a suspension, and repeats a failed write after the user has freed space.
+    void dispatch(saveChanges());
+    if (activity !== "active") return;
+    void dispatch(refreshDeviceState());
+    void dispatch(refreshEntitlement());
   }
 
+  handleActivity(system.getActivity());
   const unsubscribers = [
     system.subscribeToActivity(handleActivity),
     system.subscribeToReduceMotion(isEnabled => dispatch(systemReduceMotionChanged(isEnabled))),
     shield.subscribe(status => dispatch(shieldStatusChanged(status))),
     billing.subscribe(entitlement => dispatch(cacheEntitlement(entitlement))),
   ];
-  handleActivity(system.getActivity());
   return () => unsubscribers.forEach(unsubscribe => unsubscribe());
 }

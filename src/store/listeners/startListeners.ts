@@ -23,6 +23,14 @@ const LISTENER_STARTERS = [
 ];
 
 export function startListeners(store: AppStore, services: AppServices): Unsubscribe {
-  const unsubscribers = LISTENER_STARTERS.map(startListener => startListener(store, services));
-  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  const unsubscribers: Unsubscribe[] = [];
+  const stopListeners = () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  try {
+    LISTENER_STARTERS.forEach(startListener => unsubscribers.push(startListener(store, services)));
+  } catch (error) {
+    // A listener that outlived a failed launch would overwrite the keys of the next store.
+    stopListeners();
+    throw error;
+  }
+  return stopListeners;
 }

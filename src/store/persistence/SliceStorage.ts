@@ -1,17 +1,14 @@
 import { shallowEqual } from "react-redux";
 import type { KeyValueStorage } from "../../services/storage/KeyValueStorage";
 import type { RootState } from "../storeTypes";
-import { decodeSlice, encodeSlice } from "./sliceCodec";
+import { readSlice, type ReadFailure } from "./readSlice";
+import { encodeSlice } from "./sliceCodec";
 import { getStorageKey, type StoredSliceName } from "./storedSlices";
-
-export interface ReadFailure {
-  sliceName: StoredSliceName;
-  reason: "unavailable" | "corrupt" | "newerVersion";
-}
 
 /**
  * Reads and writes the key of one slice on behalf of redux-persist, which by itself overwrites a
  * key that it failed to read, rewrites every key at launch and never repeats a failed write.
+ * A failure of the catalog is not reported, since the catalog can be fetched again.
  */
 export class SliceStorage<Name extends StoredSliceName> {
   readFailure: ReadFailure | null = null;
@@ -28,19 +25,13 @@ export class SliceStorage<Name extends StoredSliceName> {
     private readonly onWriteSettled: () => void,
   ) {}
 
-  /** The catalog can be fetched again, so its failures are neither reported nor protected. */
-  private get isDisposable(): boolean {
-    return this.sliceName === "catalog";
-  }
-
   async read(): Promise<RootState[Name]> {
-    const result = await this.storage.getItem(getStorageKey(this.sliceName)).then(
-      text => (text === null ? { state: this.initialState } : decodeSlice(this.sliceName, text)),
-      () => ({ failureReason: "unavailable" as const }),
-    );
-    if ("state" in result) this.savedState = result.state;
-    else if (this.isDisposable) this.savedState = this.initialState;
-    else this.readFailure = { sliceName: this.sliceName, reason: result.failureReason };
+    const sliceName: StoredSliceName = this.sliceName;
+    const result = await readSlice(this.storage, this.sliceName);
+    if (result.status === "valid") this.savedState = result.state;
+    else if (result.status === "missing" || sliceName === "catalog") {
+      this.savedState = this.initialState;
+    } else this.readFailure = { sliceName, ...result };
     return this.savedState ?? this.initialState;
   }
 
@@ -64,7 +55,7 @@ export class SliceStorage<Name extends StoredSliceName> {
       this.savedState = state;
       this.hasWriteFailed = false;
     } catch {
-      this.hasWriteFailed = !this.isDisposable;
+      this.hasWriteFailed = this.sliceName !== "catalog";
     }
     this.onWriteSettled();
   }

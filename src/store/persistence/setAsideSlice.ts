@@ -1,14 +1,21 @@
 import type { AppServices } from "../../services/AppServices";
+import { readSlice } from "./readSlice";
+import { salvageHistory } from "./salvageHistory";
+import { encodeSlice } from "./sliceCodec";
 import { getStorageKey, type StoredSliceName } from "./storedSlices";
 
-/** Moves the unreadable text of a slice to a key of its own, so that the app can open without it. */
+/**
+ * Copies the corrupt text of a slice to a key of its own, and only then replaces it: history with
+ * its valid records, any other slice with nothing. A key that is not corrupt stays as it is.
+ */
 export async function setAsideSlice(
   { storage, clock }: AppServices,
   sliceName: StoredSliceName,
 ): Promise<void> {
+  const result = await readSlice(storage, sliceName);
+  if (result.status !== "corrupt") return;
   const key = getStorageKey(sliceName);
-  const text = await storage.getItem(key);
-  if (text === null) return;
-  await storage.setItem(`${key}:unreadable:${clock.getNowMs()}`, text);
-  await storage.removeItem(key);
+  await storage.setItem(`${key}:corrupt:${clock.getNowMs()}`, result.text);
+  if (sliceName !== "history") return storage.removeItem(key);
+  await storage.setItem(key, encodeSlice(sliceName, salvageHistory(result.text)));
 }

@@ -1,28 +1,36 @@
 import * as z from "zod/mini";
 import type { RootState } from "../storeTypes";
+import { applyMigrations, getCurrentVersion } from "./migrations";
 import { STORED_FORMATS, type StoredSliceName } from "./storedSlices";
 
-const envelopeSchema = z.object({ version: z.int(), state: z.unknown() });
+const versionSchema = z.int().check(z.gte(1));
 
-type DecodeResult<State> = { state: State } | { failureReason: "corrupt" | "newerVersion" };
+export type DecodeResult<State> =
+  | { status: "valid"; state: State }
+  | { status: "corrupt"; text: string }
+  | { status: "newerVersion" };
 
 export function encodeSlice<Name extends StoredSliceName>(
   sliceName: Name,
   state: RootState[Name],
 ): string {
-  return JSON.stringify({ version: STORED_FORMATS[sliceName].version, state });
+  const version = getCurrentVersion(STORED_FORMATS[sliceName].migrations);
+  return JSON.stringify({ version, state });
 }
 
+/** Parses, migrates and validates `text`. It never throws. */
 export function decodeSlice<Name extends StoredSliceName>(
   sliceName: Name,
   text: string,
 ): DecodeResult<RootState[Name]> {
-  const { version, schema } = STORED_FORMATS[sliceName];
+  const { schema, migrations } = STORED_FORMATS[sliceName];
   try {
-    const envelope = envelopeSchema.parse(JSON.parse(text));
-    if (envelope.version > version) return { failureReason: "newerVersion" };
-    return { state: schema.parse(envelope.state) };
+    const envelope: { version?: unknown; state?: unknown } = JSON.parse(text);
+    const version = versionSchema.parse(envelope.version);
+    if (version > getCurrentVersion(migrations)) return { status: "newerVersion" };
+    const state = schema.parse(applyMigrations(migrations, version, envelope.state));
+    return { status: "valid", state };
   } catch {
-    return { failureReason: "corrupt" };
+    return { status: "corrupt", text };
   }
 }

@@ -6,6 +6,7 @@ import { entitlementSchema } from "../entitlement/entitlementSlice";
 import { lastSetupSchema } from "../lastSetup/lastSetupSlice";
 import { settingsSchema } from "../settings/settingsSlice";
 import type { RootState } from "../storeTypes";
+import type { Migration } from "./migrations";
 
 export const STORED_SLICE_NAMES = [
   "activeSession",
@@ -18,18 +19,19 @@ export const STORED_SLICE_NAMES = [
 export type StoredSliceName = (typeof STORED_SLICE_NAMES)[number];
 
 interface StoredFormat<State> {
-  version: number;
   schema: z.ZodMiniType<State>;
+  /** Oldest first. Append only: the index of a migration determines its version. */
+  migrations: Migration[];
 }
 
-/** A change to a schema needs a new version and a migration: see docs/data-formats.md. */
+/** A change to a schema needs a migration: see docs/data-formats.md. */
 export const STORED_FORMATS: { [Name in StoredSliceName]: StoredFormat<RootState[Name]> } = {
-  activeSession: { version: 1, schema: activeSessionStateSchema },
-  history: { version: 1, schema: historySchema },
-  lastSetup: { version: 1, schema: lastSetupSchema },
-  entitlement: { version: 1, schema: entitlementSchema },
-  settings: { version: 1, schema: settingsSchema },
-  catalog: { version: 1, schema: catalogStateSchema },
+  activeSession: { schema: activeSessionStateSchema, migrations: [] },
+  history: { schema: historySchema, migrations: [] },
+  lastSetup: { schema: lastSetupSchema, migrations: [] },
+  entitlement: { schema: entitlementSchema, migrations: [] },
+  settings: { schema: settingsSchema, migrations: [] },
+  catalog: { schema: catalogStateSchema, migrations: [] },
 };
 
 export function getStorageKey(sliceName: StoredSliceName): string {
