@@ -12,7 +12,7 @@ import {
 } from "./seedUsers";
 
 const LONGEST_INTENTION =
-  "Finish the quarterly report, proofread it twice and send it to the whole team now";
+  "Finish the quarterly report, proofread it twice and send it to the entire group.";
 
 /** The regular hiker, 10:30 into a session. */
 function seedRunningSession(services: FakeServices, isPaused = false): void {

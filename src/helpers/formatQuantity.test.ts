@@ -17,6 +17,10 @@ it("groups thousands", () => {
   expect(formatInteger(1234567)).toBe("1,234,567");
 });
 
+it("groups the thousands of miles", () => {
+  expect(formatMiles(1247.7)).toBe("1,247.70");
+});
+
 it("names each kind in a shield selection", () => {
   const selection = { applicationCount: 1, categoryCount: 2, webDomainCount: 0 };
 

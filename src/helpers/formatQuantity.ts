@@ -1,8 +1,12 @@
 import type { ShieldSelection } from "../types/shield";
 
+function groupThousands(numberText: string): string {
+  return numberText.replace(/\B(?=(\d{3})+(\.|$))/g, ",");
+}
+
 /** "1,250" */
 export function formatInteger(value: number): string {
-  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ",");
+  return groupThousands(String(Math.round(value)));
 }
 
 /** "1 hike", "2 hikes" */
@@ -12,7 +16,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 /** "1.04". A distance above zero never shows as "0.00". */
 export function formatMiles(distanceMiles: number): string {
-  return (distanceMiles > 0 ? Math.max(distanceMiles, 0.01) : 0).toFixed(2);
+  return groupThousands((distanceMiles > 0 ? Math.max(distanceMiles, 0.01) : 0).toFixed(2));
 }
 
 /** "20.8" for a `fraction` of 0.208. Only a fraction of 1 shows as "100". */

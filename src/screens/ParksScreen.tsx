@@ -1,6 +1,6 @@
 import { useRoute, useScrollToTop } from "@react-navigation/native";
 import { useCallback, useMemo, useRef, useState } from "react";
-import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "../components/Common/AppText";
 import { LargeTitle } from "../components/Common/LargeTitle";
@@ -16,6 +16,7 @@ import { searchParks } from "../domain/catalog/search";
 import { formatDate } from "../helpers/formatDate";
 import { formatCount } from "../helpers/formatQuantity";
 import { useAppSelector } from "../hooks/useAppStore";
+import { useGridLayout } from "../hooks/useGridLayout";
 import { useParkList } from "../hooks/useParkList";
 import { useRootNavigation } from "../hooks/useRootNavigation";
 import { selectUnderwayParkIds } from "../store/catalog/catalogProgressSelectors";
@@ -33,21 +34,12 @@ const FILTER_OPTIONS: { value: ParkFilter; label: string }[] = [
 const MIN_CARD_WIDTH = 132;
 const SKELETON_CARD_COUNT = 6;
 
-function useGridLayout() {
-  const { width, fontScale } = useWindowDimensions();
-  const contentWidth = width - 2 * spacing.lg;
-  const halfWidth = Math.floor((contentWidth - spacing.md) / 2);
-  return halfWidth >= MIN_CARD_WIDTH * fontScale
-    ? { columnCount: 2, cardWidth: halfWidth }
-    : { columnCount: 1, cardWidth: contentWidth };
-}
-
 /** The Parks tab, and the park picker that Session Setup pushes. */
 export function ParksScreen() {
   const isTab = useRoute().name === "Parks";
   const navigation = useRootNavigation();
   const insets = useSafeAreaInsets();
-  const { columnCount, cardWidth } = useGridLayout();
+  const { columnCount, cardWidth } = useGridLayout(MIN_CARD_WIDTH);
   const listRef = useRef<FlatList<Park>>(null);
   useScrollToTop(listRef);
 

@@ -35,6 +35,6 @@ export function MetricRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  metric: { flexGrow: 1, minWidth: "30%" },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, rowGap: spacing.sm },
+  metric: { flexGrow: 1, minWidth: "28%" },
 });

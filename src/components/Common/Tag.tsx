@@ -24,7 +24,7 @@ export function Tag({ label, icon, variant = "plain" }: Props) {
   return (
     <View style={[styles.tag, styles[variant]]}>
       {icon && <Icon name={icon} size={size.iconSm} color={color} />}
-      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -38,10 +38,11 @@ const createStyles = ({ colors }: Theme) =>
       flexShrink: 1,
       flexDirection: "row",
       alignItems: "center",
+      justifyContent: "center",
       gap: spacing.xs,
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm,
-      borderRadius: radius.full,
+      borderRadius: radius.lg,
     },
     plain: { backgroundColor: colors.surfaceRaised },
     selected: { backgroundColor: colors.accent },

@@ -1,12 +1,15 @@
+import { StyleSheet, View } from "react-native";
 import { useAppDispatch } from "../../hooks/useAppStore";
 import { useClockValue } from "../../hooks/useClockValue";
 import { useStartHike } from "../../hooks/useStartHike";
 import { breakEnded } from "../../store/activeSession/activeSessionSlice";
 import { BREAK_MIN, dismissRecap } from "../../store/activeSession/sessionThunks";
+import { spacing } from "../../theme/tokens";
+import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
 import { ButtonRow } from "../Common/ButtonRow";
-import { EmptyState } from "../Common/EmptyState";
 import { Screen } from "../Common/Screen";
+import { Illustration } from "../Illustration/Illustration";
 import { Countdown } from "../Session/Countdown";
 
 export function BreakView({ endsAt }: { endsAt: string }) {
@@ -38,14 +41,26 @@ export function BreakView({ endsAt }: { endsAt: string }) {
           </ButtonRow>
         </>
       }>
-      <EmptyState
-        illustration="break"
-        title={isOver ? "Your break is over" : "Rest a moment"}
-        message={
-          isOver ? "The trail is ready when you are." : "Stretch, get some water, look far away."
-        }>
+      <View style={styles.content}>
+        <Illustration name="break" />
+        <AppText variant="titleMedium" align="center" role="heading">
+          {isOver ? "Your break is over" : "Rest a moment"}
+        </AppText>
         <Countdown color={isOver ? "textSecondary" : "text"} getRemainingSec={getRemainingSec} />
-      </EmptyState>
+        <AppText color="textSecondary" align="center">
+          {isOver ? "The trail is ready when you are." : "Stretch, get some water, look far away."}
+        </AppText>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+  },
+});

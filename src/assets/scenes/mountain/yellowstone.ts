@@ -13,12 +13,7 @@ import {
   placeMotifs,
 } from "../kit";
 import type { Random } from "../kit/random";
-
-function drawBison(): Shape {
-  return drawPath(
-    "-66,-58 Q-72,-44 -70,-30 -66,-44 -62,-26 -64,0 -55,0 -52,-20 -44,-28 -42,0 -34,0 -34,-30 -4,-28 2,-14 2,0 11,0 15,-16 20,0 29,0 30,-24 42,-24 50,-10 56,-22 66,-26 68,-44 64,-60 68,-72 60,-66 50,-72 Q36,-102 12,-98 Q-14,-82 -44,-78 Q-62,-76 -66,-58",
-  );
-}
+import { drawBison } from "../motifs/animals";
 
 function drawPuff(random: Random): Shape {
   return [createLobes(random, [0, 0], 56, 50)];
