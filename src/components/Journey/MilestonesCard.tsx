@@ -1,0 +1,47 @@
+import { StyleSheet, View } from "react-native";
+import { convertMilesToSec } from "../../domain/progress/distance";
+import { isUnlocked, MILESTONES } from "../../domain/progress/milestones";
+import { spacing } from "../../theme/tokens";
+import { Card } from "../Common/Card";
+import { MilestoneBadge } from "../Rewards/MilestoneBadge";
+import { CardTitle } from "./CardTitle";
+import { formatDistance, formatThreshold } from "./formatJourney";
+
+const BADGE_SIZE = 68;
+
+export function MilestonesCard({ lifetimeDistanceSec }: { lifetimeDistanceSec: number }) {
+  const nextMilestone = MILESTONES.find(milestone => !isUnlocked(milestone, lifetimeDistanceSec));
+  const detail = nextMilestone
+    ? `${formatDistance(convertMilesToSec(nextMilestone.thresholdMiles) - lifetimeDistanceSec)} to the next`
+    : "All unlocked";
+  return (
+    <Card>
+      <CardTitle title="Milestones" detail={detail} />
+      <View style={styles.grid}>
+        {MILESTONES.map(milestone => {
+          const unlocked = isUnlocked(milestone, lifetimeDistanceSec);
+          const state = unlocked ? "unlocked" : "locked";
+          return (
+            <View
+              key={milestone.thresholdMiles}
+              accessible
+              role="img"
+              aria-label={`${formatThreshold(milestone)}, ${milestone.name}, ${state}`}
+              style={styles.cell}>
+              <MilestoneBadge
+                thresholdMiles={milestone.thresholdMiles}
+                isUnlocked={unlocked}
+                size={BADGE_SIZE}
+              />
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
+  cell: { width: "25%", alignItems: "center" },
+});
