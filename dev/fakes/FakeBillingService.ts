@@ -7,8 +7,8 @@ import { ObservableFake } from "./ObservableFake";
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PERIOD_DAYS = { month: 30, year: 365 };
 
-export const YEARLY_PRODUCT_ID = "yearly";
-const MONTHLY_PRODUCT_ID = "monthly";
+export const YEARLY_PRODUCT_ID = "focustimertrails.yearly";
+export const MONTHLY_PRODUCT_ID = "focustimertrails.monthly";
 
 export const NO_ENTITLEMENT: StoreEntitlement = { active: false, productId: null, expiresAt: null };
 
@@ -21,6 +21,7 @@ interface FakeBillingState {
   pendingProductId: string | null;
   cancelsRestore: boolean;
   isEligibleForTrial: boolean;
+  isFamilyShareable: boolean;
   hasPlans: boolean;
   isOffline: boolean;
   delayMs: number;
@@ -39,6 +40,7 @@ export class FakeBillingService extends ObservableFake<FakeBillingState> impleme
       pendingProductId: null,
       cancelsRestore: false,
       isEligibleForTrial: true,
+      isFamilyShareable: true,
       hasPlans: true,
       isOffline: false,
       delayMs: 0,
@@ -51,11 +53,11 @@ export class FakeBillingService extends ObservableFake<FakeBillingState> impleme
     if (!this.state.hasPlans) return [];
     const terms: Pick<Plan, "freeTrial" | "isFamilyShareable"> = {
       freeTrial: this.state.isEligibleForTrial ? { unit: "week", unitCount: 1 } : null,
-      isFamilyShareable: true,
+      isFamilyShareable: this.state.isFamilyShareable,
     };
     return [
-      { productId: MONTHLY_PRODUCT_ID, period: "month", displayPrice: "$2.99", ...terms },
       { productId: YEARLY_PRODUCT_ID, period: "year", displayPrice: "$19.99", ...terms },
+      { productId: MONTHLY_PRODUCT_ID, period: "month", displayPrice: "$2.99", ...terms },
     ];
   }
 

@@ -11,6 +11,8 @@ interface FakeShieldState {
   promptResult: "approved" | "denied";
   /** The number of apps that the user chooses in the picker. */
   pickerApplicationCount: number;
+  failsToAuthorize: boolean;
+  failsToPresentPicker: boolean;
   failsToApply: boolean;
   request: ShieldRequest | null;
 }
@@ -25,6 +27,8 @@ export class FakeShield extends ObservableFake<FakeShieldState> implements Shiel
       applicationCount: 0,
       promptResult: "approved",
       pickerApplicationCount: 6,
+      failsToAuthorize: false,
+      failsToPresentPicker: false,
       failsToApply: false,
       request: null,
     });
@@ -41,11 +45,14 @@ export class FakeShield extends ObservableFake<FakeShieldState> implements Shiel
   }
 
   async requestAuthorization(): Promise<ShieldStatus> {
+    if (this.state.failsToAuthorize) throw new Error("FakeShield: failsToAuthorize is true");
     this.changeAuthorization(this.state.promptResult);
     return this.createStatus();
   }
 
   async presentPicker(): Promise<ShieldStatus> {
+    if (this.state.failsToPresentPicker)
+      throw new Error("FakeShield: failsToPresentPicker is true");
     this.setState({ applicationCount: this.state.pickerApplicationCount });
     return this.createStatus();
   }
