@@ -135,6 +135,13 @@ describe("restore", () => {
 
     expect(await billing.restore()).toBe("cancelled");
   });
+
+  it("rejects if StoreKit reports a cancellation while the store is unreachable", async () => {
+    native.syncTransactions.mockResolvedValue(false);
+    native.getProducts.mockRejectedValue(new Error("networkError"));
+
+    await expect(billing.restore()).rejects.toThrow("networkError");
+  });
 });
 
 describe("subscribe", () => {

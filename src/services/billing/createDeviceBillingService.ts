@@ -69,8 +69,10 @@ export function createDeviceBillingService(native: Spec): BillingService {
       }
     },
     async restore() {
-      const isSynced = await native.syncTransactions();
-      return isSynced ? getEntitlement() : "cancelled";
+      if (await native.syncTransactions()) return getEntitlement();
+      // StoreKit also reports a cancellation while offline. This request rejects in that case.
+      await getPlans();
+      return "cancelled";
     },
     manageSubscription: () => native.showManageSubscriptions(),
     subscribe: entitlementChanges.subscribe,

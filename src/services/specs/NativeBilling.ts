@@ -25,7 +25,7 @@ export interface Spec extends TurboModule {
   /** Resolves with the subscriptions among `productIds`, in no particular order. */
   getProducts(productIds: string[]): Promise<NativeProduct[]>;
   purchase(productId: string): Promise<"purchased" | "pending" | "cancelled">;
-  /** Resolves false if the user cancels the Apple Account prompt. */
+  /** Resolves false if the user cancels the Apple Account prompt, and sometimes while offline. */
   syncTransactions(): Promise<boolean>;
   /** Resolves with the verified `Transaction.currentEntitlements`. */
   getEntitlements(): Promise<NativeEntitlement[]>;
