@@ -25,7 +25,7 @@ export interface MappedTrail {
 
 /** Rejects a line that is filed under the wrong park, or is a whole network stored as one line. */
 function isPlausibleLine(line: Position[], { lat, lon }: Park): boolean {
-  const [start] = line;
+  const start = line[0];
   if (start === undefined) return false;
   const ruler = new CheapRuler(start[1], "miles");
   const milesFromPark = lat === null || lon === null ? 0 : ruler.distance(start, [lon, lat]);
@@ -33,7 +33,7 @@ function isPlausibleLine(line: Position[], { lat, lon }: Park): boolean {
 }
 
 function encodeRoute(route: Position[], toleranceMiles: number, { kx, ky }: CheapRuler): string {
-  const points = route.map(([lon, lat]) => ({ x: lon * kx, y: lat * ky }));
+  const points = route.map(position => ({ x: position[0] * kx, y: position[1] * ky }));
   return encode(simplify(points, toleranceMiles).map(({ x, y }) => [y / ky, x / kx]));
 }
 
@@ -60,7 +60,7 @@ export function groupTrailSegments(segments: TrailSegment[]): Map<string, TrailS
 export function buildMappedTrails(park: Park, segments: TrailSegment[]): MappedTrail[] {
   return [...groupTrailSegments(segments)].flatMap(([key, trailSegments]) => {
     const routeSegments = buildRouteSegments(park, trailSegments);
-    const route = routeSegments.flat();
+    const route = ([] as Position[]).concat(...routeSegments);
     const midpoint = route[Math.floor(route.length / 2)];
     if (midpoint === undefined || !belongsToPark(midpoint, park)) return [];
     const ruler = new CheapRuler(midpoint[1], "miles");

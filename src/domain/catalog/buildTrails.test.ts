@@ -72,11 +72,24 @@ describe("mapped trails", () => {
   );
 
   it.each([
+    "Pond Carriage Road",
+    "Old Stage Road",
+    "Cooper Road Trail",
+    "Big Creek Portal Trail",
+    "Ridge Trail: Lake-Pine Campground",
+  ])("keeps a trail named %j", name => {
+    expect(buildTrails(PARK, [createSegment(name)], [])).toMatchObject([{ name }]);
+  });
+
+  it.each([
     ["no name", { name: " " }],
     ["a generic name", { name: "Connector Trail" }],
     ["a water name and a land type", { name: "Pine River Water Trail" }],
     ["a parking name", { name: "Lake Parking Path" }],
     ["a campsite name", { name: "2B1 Campsite Spur" }],
+    ["a road name", { name: "Pine Valley Road" }],
+    ["a drive name", { name: "Skyline Drive (Road)" }],
+    ["a facility name", { name: "Pine Museum" }],
     ["a snow type", { type: "Snow Trail" }],
     ["a watercraft use", { use: "Non-Motorized Watercraft" }],
     ["a decommissioned status", { status: "Decommissioned" }],
@@ -144,6 +157,15 @@ describe("merging", () => {
     expect(
       buildTrails(PARK, segments, [createDescription("Pine Creek Overlook", "Length: 4 mi")]),
     ).toMatchObject([{ id: "test-pine-creek", name: "Pine Creek Overlook", lengthMiles: 4 }]);
+  });
+
+  it.each([
+    ["Bridal Path", "Bridle Path"],
+    ["High View Nature Trail", "Hi-View Trail"],
+  ])("merges the mapped %j with the described %j", (mappedName, name) => {
+    expect(
+      buildTrails(PARK, [createSegment(mappedName)], [createDescription(name, "Length: 2.1 mi")]),
+    ).toMatchObject([{ name, encodedRoute: expect.stringMatching(/./) }]);
   });
 
   it("keeps a similar name with an implausible length separate", () => {

@@ -29,6 +29,7 @@ const REWRITES: [RegExp, string][] = [
   [new RegExp(`${METRIC_VALUE} ?\\((${MILE_VALUE})\\)`, "gi"), "$1"],
   [new RegExp(` ?\\( ?${METRIC_VALUE}\\.? ?\\)| ?(?:/|\\bor\\b) ?${METRIC_VALUE}`, "gi"), ""],
   [new RegExp(`\\(${METRIC_VALUE},? ?`, "gi"), "("],
+  [/(?:^miles|\b(?:distance|length) \(mi(?:les)?\)): ?([\d.]{0,5}\d)/gi, "distance: $1 miles"],
   [/\b(approx|mi|mt|st)\./gi, "$1"],
 ];
 
@@ -38,11 +39,11 @@ const QUANTITY =
 /** Text before a match that makes it the end of a longer number. */
 const NUMBER_PREFIX =
   /[\d/]$|\d[,.]$|(?:thirty|forty|fifty|sixty|seventy|eighty|ninety|hundred)[ -]$/i;
-const CONTEXT_LENGTH = 100;
+const CONTEXT_LENGTH = 150;
 
 export interface MileQuantity {
   miles: number;
-  /** The lowercase text of the same sentence before and after, at most 100 characters each. */
+  /** The lowercase text of the same sentence before and after, at most 150 characters each. */
   before: string;
   after: string;
 }

@@ -9,6 +9,9 @@ export const MAX_SEGMENT_COUNT = 2000;
 /** Endpoints are connected in passes of growing radius, so that smaller gaps take precedence. */
 const GAP_RADII_METERS = [2, 10, 30, 60, MAX_GAP_METERS];
 
+/** Each query returns about two endpoints, so small leaves of the spatial index are faster. */
+const INDEX_NODE_SIZE = 8;
+
 /** A node of the graph: the endpoints that meet at one location. */
 interface Junction {
   endpoints: Endpoint[];
@@ -17,7 +20,7 @@ interface Junction {
 interface Endpoint {
   segment: Segment;
   isStart: boolean;
-  /** In meters from the first position of the trail. */
+  /** In meters. */
   x: number;
   y: number;
   junction: Junction;
@@ -89,7 +92,7 @@ function connectEndpoints(first: Endpoint, second: Endpoint): void {
 /** Connects the segments into a forest, so that one path leads between any two junctions. */
 function connectSegments(segments: Segment[]): void {
   const endpoints = segments.flatMap(segment => segment.endpoints);
-  const spatialIndex = new KDBush(endpoints.length);
+  const spatialIndex = new KDBush(endpoints.length, INDEX_NODE_SIZE);
   for (const { x, y } of endpoints) spatialIndex.add(x, y);
   spatialIndex.finish();
 

@@ -39,6 +39,11 @@ describe("one stated total", () => {
     ["The route is 1.9 miles each way.", 1.9],
     ["<h3>Length</h3><p>12.4-miles (20 km)</p>", 12.4],
     ["<li><b>Length (one way) | </b>0.6 mi (1 km)</li>", 0.6],
+    ["A brief (0.7 mile) loop starts here.", 0.7],
+    ["Miles: 6.2 round trip", 6.2],
+    ["Length (miles): 2.9", 2.9],
+    ["The Bluff Trail stretches from the inn 4.5 miles north to the point.", 4.5],
+    ["This 2-mile loop shares its start with the 18-mile Ridge Trail.", 2],
   ])("reads %j as %d", (html, expectedMiles) => {
     expect(parseStatedLength([html])).toBe(expectedMiles);
   });
@@ -76,6 +81,23 @@ describe("no stated total", () => {
     "Winds reach 60 miles per hour.",
     "Parking is at mile 45.5.",
     "A 0 mile hike.",
+    "Expect a 5- to 6-mile hike.",
+    "Distance: 1 mile to the bridge, 3 miles to the lake",
+    "The state manages a 20-mile trail corridor.",
+    "Allow for a 0.4-mile walk to the trailhead.",
+    "Kayak the 4-mile loop.",
+    "The shuttle makes a 16-mile round trip.",
+    "The toilets are a quarter-mile walk.",
+    "When the gate is locked, the hike is 9 miles round trip.",
+    "If you leave a second car at the far end of the ridge and return along the old logging grade beside the river, the loop is 3 miles.",
+    "Shorten the day with a 2-mile loop.",
+    "Link both trails into a 12-mile loop.",
+    "The paved part is a 0.3-mile path.",
+    "The path ends at the 26-mile Crest Trail.",
+    "The former 7-mile route is overgrown.",
+    "Cave length: 35 miles",
+    "Elk follow a 90-mile route.",
+    "<p>Only portions of the trail are accessible.</p><p>Length: 1 mi</p>",
     "<style>.a { content: '3 mile loop' }</style>",
   ])("returns null for %j", html => {
     expect(parseStatedLength([html])).toBeNull();
@@ -103,6 +125,12 @@ describe("several figures", () => {
 
   it("returns null for a record with several destinations", () => {
     const html = "<p>Tunnel: 1.8 miles roundtrip</p><p>Resthouse: 3 miles roundtrip</p>";
+
+    expect(parseStatedLength([html])).toBeNull();
+  });
+
+  it("returns null if a one-way length exceeds the round trip", () => {
+    const html = "<p>From the lake: 6 miles roundtrip</p><p>From the tram: 9 miles one way</p>";
 
     expect(parseStatedLength([html])).toBeNull();
   });

@@ -7,10 +7,14 @@ import { MAX_TRAIL_MILES } from "./trailLengthLimits";
 export const MAX_FIELD_LENGTH = 30_000;
 /** The relative difference up to which the summary and a labelled length count as one figure. */
 const ROUNDING_TOLERANCE = 0.15;
+/** Above this, an unqualified figure measures a migration, a historic route or a long-distance trail. */
+const MAX_UNQUALIFIED_MILES = 30;
 
 /** A heading such as "Length", whose value is on the next line. */
 const LABEL_LINE = /^(?:[a-z-]{1,12} ){0,2}(?:distance|length|mileage)(?: \([^)]{0,30}\))?:?$/i;
 const OTHER_HIKES_HEADING = /^(?:alternat\w{1,3}|other|nearby|similar|related) (?:hikes|trails)\b/i;
+/** The figures from here on measure the wheelchair-accessible part of the trail. */
+const PARTIAL_ACCESS_NOTE = /\bonly (?:an? )?(?:portion|section|part)s? of .{1,60} accessible/i;
 
 interface StatedLength {
   miles: number;
@@ -19,13 +23,16 @@ interface StatedLength {
 
 function findStatedLengths(html: string): StatedLength[] {
   const allLines = extractTextLines(html.slice(0, MAX_FIELD_LENGTH));
-  const otherHikesIndex = allLines.findIndex(line => OTHER_HIKES_HEADING.test(line));
-  const lines = otherHikesIndex === -1 ? allLines : allLines.slice(0, otherHikesIndex);
+  const endIndex = allLines.findIndex(
+    line => OTHER_HIKES_HEADING.test(line) || PARTIAL_ACCESS_NOTE.test(line),
+  );
+  const lines = endIndex === -1 ? allLines : allLines.slice(0, endIndex);
   return lines.flatMap((line, index) => {
     const previousLine = lines[index - 1] ?? "";
     const label = LABEL_LINE.test(previousLine) ? `${previousLine.replace(":", "")}: ` : "";
     return findMileQuantities(label + line).flatMap(quantity => {
       const kind = classifyQuantity(quantity);
+      if (kind === "total" && quantity.miles > MAX_UNQUALIFIED_MILES) return [];
       return kind === null ? [] : { kind, miles: Math.round(quantity.miles * 100) / 100 };
     });
   });
@@ -43,6 +50,8 @@ export function parseStatedLength(htmlFields: string[]): number | null {
     lengths.filter(length => length.kind === bestKind).map(length => length.miles),
   );
   if (miles === undefined || otherMiles.length > 0) return null;
+  // One direction of a hike is never longer than its total, so the record describes two hikes.
+  if (lengths.some(length => length.kind === "oneWay" && length.miles > miles)) return null;
 
   const contradictsSummary = lengthsByField[0]?.some(
     length =>

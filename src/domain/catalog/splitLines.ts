@@ -6,50 +6,55 @@ const MAX_EDGE_MILES = 2;
 const UNITS_PER_DEGREE = 1e5;
 
 /** Packs a position, rounded to about 1 m, into an integer. The sum of two is still exact. */
-function getPositionKey([lon, lat]: Position): number {
-  const rowLength = 360 * UNITS_PER_DEGREE;
-  return Math.round(lon * UNITS_PER_DEGREE) * rowLength + Math.round(lat * UNITS_PER_DEGREE);
+function getPositionKey(position: Position): number {
+  const column = Math.round(position[0] * UNITS_PER_DEGREE);
+  return column * 360 * UNITS_PER_DEGREE + Math.round(position[1] * UNITS_PER_DEGREE);
+}
+
+/**
+ * Splits `lines` at each edge that `isSplit` accepts. The parts share the end of that edge if
+ * `overlapCount` is 1, and omit the edge if it is 0. A line that is not split is not copied.
+ */
+function splitAtEdges(
+  lines: Position[][],
+  overlapCount: 0 | 1,
+  isSplit: (start: Position, end: Position) => boolean,
+): Position[][] {
+  const parts: Position[][] = [];
+  for (const line of lines) {
+    let startIndex = 0;
+    for (let index = 1; index < line.length - overlapCount; index++) {
+      const start = line[index - 1];
+      const end = line[index];
+      if (!start || !end || !isSplit(start, end)) continue;
+      parts.push(line.slice(startIndex, index + overlapCount));
+      startIndex = index;
+    }
+    parts.push(startIndex === 0 ? line : line.slice(startIndex));
+  }
+  return parts.filter(part => part.length >= 2);
 }
 
 /** Removes each edge that is too long or repeats an earlier edge in either direction. */
 function removeInvalidEdges(lines: Position[][]): Position[][] {
   const ruler = new CheapRuler(lines[0]?.[0]?.[1] ?? 0, "miles");
   const edgeKeys = new Set<number>();
-  const parts: Position[][] = [];
-  for (const line of lines) {
-    let part: Position[] = [];
-    for (const position of line) {
-      const previous = part[part.length - 1];
-      if (previous) {
-        const edgeKey = getPositionKey(previous) + getPositionKey(position);
-        if (edgeKeys.has(edgeKey) || ruler.distance(previous, position) > MAX_EDGE_MILES) {
-          parts.push(part);
-          part = [];
-        }
-        edgeKeys.add(edgeKey);
-      }
-      part.push(position);
-    }
-    parts.push(part);
-  }
-  return parts.filter(part => part.length >= 2);
+  return splitAtEdges(lines, 0, (start, end) => {
+    const edgeCount = edgeKeys.size;
+    edgeKeys.add(getPositionKey(start) + getPositionKey(end));
+    return edgeKeys.size === edgeCount || ruler.distance(start, end) > MAX_EDGE_MILES;
+  });
 }
 
 /** Splits each line where another line ends on it, so that a route can turn there. */
 function splitAtForks(lines: Position[][]): Position[][] {
-  const endpointKeys = new Set(
-    lines.flatMap(line => [...line.slice(0, 1), ...line.slice(-1)].map(getPositionKey)),
-  );
-  return lines.flatMap(line => {
-    const parts: Position[][] = [];
-    let startIndex = 0;
-    line.forEach((position, index) => {
-      if (index === 0 || !endpointKeys.has(getPositionKey(position))) return;
-      parts.push(line.slice(startIndex, index + 1));
-      startIndex = index;
-    });
-    return parts;
-  });
+  const endpointKeys = new Set<number>();
+  for (const line of lines) {
+    for (const position of [line[0], line[line.length - 1]]) {
+      if (position) endpointKeys.add(getPositionKey(position));
+    }
+  }
+  return splitAtEdges(lines, 1, (_start, end) => endpointKeys.has(getPositionKey(end)));
 }
 
 /**

@@ -28,6 +28,29 @@ it("keeps the length that an unfinished attempt started with", () => {
   ]);
 });
 
+it("lists a trail with progress once if a refresh changed its id", () => {
+  const trail = createTrail("Pine Overlook", 3);
+  const progressByTrailId = new Map([createProgressEntry(trail)]);
+
+  expect(listTrails(PARK, [{ ...trail, id: "Pine" }], progressByTrailId)).toMatchObject([
+    { trail: { id: trail.id } },
+  ]);
+});
+
+it.each([
+  ["a featured day hike", "a featured trek", ["Bright", 8, true], ["Across", 40, true]],
+  ["a short featured hike", "an unfeatured one", ["Landing", 0.5, true], ["Basin", 8]],
+  ["a featured spur", "an unfeatured hike", ["Peak Spur", 5, true], ["Basin", 8]],
+  ["a hike", "a shared-use path", ["Primitive Loop", 3], ["Canyon Pathway", 9]],
+  ["a hike named after a horse", "a horse trail", ["Lost Horse Loop", 6], ["Bay Horse Trail", 6]],
+])("suggests %s before %s", (_first, _second, firstArguments, secondArguments) => {
+  const trails = [createTrail(...secondArguments), createTrail(...firstArguments)];
+
+  const [listing] = sortListings(listTrails(PARK, trails, new Map()), "suggested", 25);
+
+  expect(listing.trail.name).toBe(firstArguments[0]);
+});
+
 it.each([
   ["suggested", ["Underway", "Featured", "Basin", "Alder Connector", "Short", "Finished"]],
   ["oneHike", ["Underway", "Short", "Alder Connector", "Featured", "Basin", "Finished"]],

@@ -11,7 +11,12 @@ import { createTrailSnapshot } from "./createTrailSnapshot";
 import { normalizeText } from "./normalizeText";
 
 const MIN_SUBSTANTIAL_MILES = 1;
-const CONNECTOR_NAME = /\b(?:connectors?|connecting|cutoff|spur|bypass|junction|horse)\b|\broad$/i;
+/** A short trail that the NPS recommends is a destination, such as Angels Landing. */
+const MIN_SUBSTANTIAL_FEATURED_MILES = 0.5;
+const MAX_DAY_HIKE_MILES = 20;
+/** Links between trails, and routes that are built for horses or bicycles. */
+const SECONDARY_NAME =
+  /\b(?:connect\w*|cutoff|spur|bypass|junction|extension|reroute|alternate|horse (?:trail|loops)|bridle|bike|multi.use|all purpose|pathway|greenway|road$)/i;
 
 export type TrailOrder = "suggested" | "oneHike" | "longest";
 
@@ -50,7 +55,12 @@ export function listTrails(
       progress,
     });
   }
-  return [...listingsById.values()];
+  // A trail that was started while the map service was down can have another id once it is merged.
+  const listings = [...listingsById.values()];
+  const startedNames = new Set(
+    listings.flatMap(({ trail, progress }) => (progress ? trail.name : [])),
+  );
+  return listings.filter(({ trail, progress }) => progress || !startedNames.has(trail.name));
 }
 
 /** Each function returns the numbers to sort by, ascending and most significant first. */
@@ -60,11 +70,15 @@ const SORT_KEY_GETTERS: Record<
 > = {
   suggested({ trail, isFeatured, progress }) {
     if (progress && isUnderway(progress)) return [0, -Date.parse(progress.updatedAt)];
-    const isMinor = trail.lengthMiles < MIN_SUBSTANTIAL_MILES || CONNECTOR_NAME.test(trail.name);
+    const isShort = trail.lengthMiles < MIN_SUBSTANTIAL_MILES;
+    const isMinor = isFeatured
+      ? trail.lengthMiles < MIN_SUBSTANTIAL_FEATURED_MILES
+      : isShort || SECONDARY_NAME.test(trail.name);
     return [
       progress ? 2 : 1,
       Number(isMinor),
       Number(!isFeatured),
+      Number(isShort || trail.lengthMiles > MAX_DAY_HIKE_MILES),
       Number(trail.encodedRoute === ""),
     ];
   },

@@ -10,6 +10,12 @@ it.each([
   ["Pine River, Lower", "Lower Pine River Trail"],
   ["Lava Trail (unmaintained)", "Lava Trail"],
   ["FTRL-Cedar Sink Front Country Trail", "Cedar Sink Trail"],
+  ["NK Old Highway", "Old Highway"],
+  ["Bypass Trail TN", "Bypass Trail"],
+  ["Silver Falls-4R2", "Silver Falls Trail"],
+  ["Mount Pine Trail Trail", "Mount Pine Trail"],
+  ["LIttle Mcbride Cutofff Trail", "Little McBride Cutoff Trail"],
+  ["Mine Road extension", "Mine Road Extension"],
   [" ", ""],
 ])("tidies the mapped name %j to %j", (rawName, expectedName) => {
   expect(tidyMappedName(rawName)).toBe(expectedName);
@@ -22,6 +28,7 @@ it.each([
   ["Hike Ocean Path with the Park Bus", "Ocean Path"],
   ["Riverside Walk", "Riverside Walk"],
   ["Ranch Hike", "Ranch"],
+  ["Old Mill Self Guided Walk", "Old Mill Trail"],
 ])("tidies the title %j to %j", (title, expectedName) => {
   expect(tidyTitle(title)).toBe(expectedName);
 });

@@ -10,7 +10,10 @@ const NAME_REWRITES: [RegExp, string][] = [
   [/^[A-Z]{4}(?: RTE \d+)?(?: - |[ -])(?=[A-Z][a-z])/, ""],
   [/ (?:Front Country|Backcountry Surface|Sec\. \d+|[A-Z]{2,}-\d+$)/g, ""],
   [/Trail[\d ]*\d{4,}$/, "Trail"],
+  // Staff codes: "EK Spite Trail", "Bypass Trail NC", "Cascade-4R2".
+  [/^[A-Z]{2,3} (?=[A-Z][a-z]+ [A-Z])|(?<=Trail) [A-Z]{2}$|-\d[A-Z]\d\b/g, ""],
   // Abbreviations and misspellings.
+  [/([a-z])\1\1/g, "$1$1"],
   [/ ?(?:\bTr|\bTrai|\bTail|\bTrial|Traill|Trail)$/, " Trail"],
   [/\bMtn\b\.?/g, "Mountain"],
   [/\bMt\b\.?(?= (?!Trail|Path)[A-Z])/g, "Mount"],
@@ -19,7 +22,7 @@ const NAME_REWRITES: [RegExp, string][] = [
   [/\bRd\b\.?/g, "Road"],
   [/\b(?:Jct|Junc)\b\.?/g, "Junction"],
   [/\bSt(?= )/g, "St."],
-  [/ (?:Hiking Trail|Trails|Trailhead|TH)(?: Trail)?$/, " Trail"],
+  [/ (?:Hiking Trail|Trails?|Trailhead|TH|Self[ -]Guided Walk)(?: Trail)?$/, " Trail"],
   // "Poudre River, Lower" and "Hawksbill Trail-Upper".
   [/^(.+?)(?:, | - |-)(Upper|Middle|Lower|North|South|East|West)$/, "$2 $1"],
   [/ ?- /g, " – "],
@@ -27,6 +30,8 @@ const NAME_REWRITES: [RegExp, string][] = [
   [/: ?/g, ": "],
 ];
 
+/** "LIttle", "Mcclure", or a lowercase last word. */
+const MISCASED_WORD = /\b[A-Z]{2}[a-z]{2,}|\bMc[a-z]+| [a-z]{4,}$/g;
 const MINOR_WORD = / (?:Of|The|To|And|On|In|At|Via|From|Between)(?= )/g;
 const PATH_NOUN =
   /\b(?:trails?|path|loops?|road|route|[a-z]*walk|[a-z]{3,}(?:way|path))\b|\b(?:lane|drive|promenade|climb|carry|connectors?|cutoff|spur|portage)$/i;
@@ -47,7 +52,9 @@ function collapseWhitespace(text: string): string {
 
 function tidyName(rawName: string): string {
   const name = collapseWhitespace(rawName);
-  const titleCaseName = /[a-z]/.test(name) ? name : convertToTitleCase(name);
+  const titleCaseName = /[a-z]/.test(name)
+    ? name.replace(MISCASED_WORD, convertToTitleCase)
+    : convertToTitleCase(name);
   return NAME_REWRITES.reduce(
     (text, [pattern, result]) => text.replace(pattern, result),
     titleCaseName,
@@ -82,10 +89,13 @@ export function getTrailKey(name: string): string {
     .replace(/ trail( loop)?$/, "$1");
 }
 
-/** Returns a key that also ignores plurals and qualifiers such as "Nature", "Loop" and "Point". */
+/**
+ * Returns a key that also ignores plurals, qualifiers such as "Nature", "Loop" and "Point", and
+ * spellings that sound alike: "Bridle" and "Bridal", "High" and "Hi".
+ */
 export function getLooseTrailKey(name: string): string {
   return getTrailKey(name.replace(/ Trail – .*$/, ""))
     .replace(/ (?:trail|nature|interpretive|accessible|loop|overlook|summit|path)\b/g, "")
     .replace(/ (?:point|road|canyon|lake)$/, "")
-    .replace(/s\b| /g, "");
+    .replace(/s\b|gh\b|\B[aeiou]| /g, "");
 }

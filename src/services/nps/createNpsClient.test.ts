@@ -1,3 +1,4 @@
+import { inspect } from "node:util";
 import { createLocalNpsClient } from "../../../dev/npsServer/createLocalNpsClient";
 import { startNpsServer } from "../../../dev/npsServer/startNpsServer";
 
@@ -43,6 +44,17 @@ describe("fetchParks", () => {
     await expect(client.fetchParks()).rejects.toMatchObject({ failure });
     expect(server.requests).toHaveLength(1);
   });
+
+  it.each([{ errorStatus: 403 }, { isOffline: true }, { bodyFault: "error" }])(
+    "rejects after %j with an error that does not contain the API key",
+    async switches => {
+      server.setSwitches(switches);
+
+      const error = await client.fetchParks().catch(reason => reason);
+
+      expect(inspect(error, { depth: null })).not.toContain(server.requests[0].query.api_key);
+    },
+  );
 
   it("rejects a response that takes longer than timeoutMs", async () => {
     server.setSwitches({ delayMs: 30_000 });

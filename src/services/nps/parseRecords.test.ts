@@ -19,6 +19,10 @@ it("skips a malformed record and keeps the others", () => {
   expect(parseUnits([null, { parkCode: 7 }, UNIT])).toMatchObject([{ position: [-110, 40.5] }]);
 });
 
+it("skips a malformed record that is the only one", () => {
+  expect(parseDescriptions([{ title: null }])).toEqual([]);
+});
+
 it("throws if all records are malformed", () => {
   expect(() => parseUnits([{}, {}])).toThrow("All 2 records of the response are malformed");
 });

@@ -73,13 +73,13 @@ function parsePosition(longitude: string | number, latitude: string | number): P
   return isPosition(position) && !position.includes(0) ? position : null;
 }
 
-/** Skips each record that does not match `schema`. Throws if there are records and none matches. */
+/** Skips each record that does not match `schema`. Throws if there are several and none matches. */
 function parseEach<Output>(records: unknown[], schema: z.ZodMiniType<Output>): Output[] {
   const parsedRecords = records.flatMap(record => {
     const result = schema.safeParse(record);
     return result.success ? [result.data] : [];
   });
-  if (records.length > 0 && parsedRecords.length === 0) {
+  if (records.length > 1 && parsedRecords.length === 0) {
     throw new NpsError(`All ${records.length} records of the response are malformed`);
   }
   return parsedRecords;

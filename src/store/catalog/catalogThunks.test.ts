@@ -160,13 +160,17 @@ describe("when the connection returns", () => {
     expect(getCache().isComplete).toBe(true);
   });
 
-  it("does not repeat a request that failed with 429", async () => {
-    server.setSwitches({ errorStatus: 429 });
+  it.each([
+    [{ errorStatus: 429 }, "rateLimited"],
+    [{ errorStatus: 429, faultyEndpoint: "places" }, "rateLimited"],
+    [{ errorStatus: 403 }, "refused"],
+  ])("does not repeat a request that failed with %j", async (switches, failure) => {
+    server.setSwitches(switches);
     await store.dispatch(loadTrails("yose"));
 
     services.connectivity.setState({ isOnline: false });
     services.connectivity.setState({ isOnline: true });
 
-    expect(getTrailsRequest()).toEqual({ isPending: false, failure: "rateLimited" });
+    expect(getTrailsRequest()).toEqual({ isPending: false, failure });
   });
 });
