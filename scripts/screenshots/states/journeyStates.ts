@@ -32,9 +32,14 @@ function swipeFirstRow(page: Page): Promise<void> {
   return swipeLeft(page.getByLabel(/ [AP]M, /).first());
 }
 
+/** Leaves the picker unanswered. Without a listener, the browser cancels it at once. */
+function openFileChooser(page: Page): Promise<unknown> {
+  return Promise.all([page.waitForEvent("filechooser"), chooseBackup(page)]);
+}
+
 async function centerBackupSection(page: Page): Promise<void> {
   await page
-    .getByRole("button", { name: /^Import journey/ })
+    .getByRole("button", { name: /^Export journey/ })
     .evaluate(element => element.scrollIntoView({ block: "center" }));
 }
 
@@ -84,7 +89,7 @@ export const journeyStates: ScreenshotState[] = [
   createState("backup-empty", "subscriber", openSettings, centerBackupSection),
   createState("backup-exported", "regular-hiker", ...exportJourney, centerBackupSection),
   createState("backup-export-failed", "backup-export-fails", ...exportJourney, centerBackupSection),
-  createState("backup-working", "subscriber", openSettings, chooseBackup, centerBackupSection),
+  createState("backup-working", "subscriber", openSettings, openFileChooser, centerBackupSection),
   createState("backup-import-preview", "backup-to-import", openSettings, chooseBackup),
   createState("backup-imported", "backup-to-import", ...importBackup, centerBackupSection),
   createState(

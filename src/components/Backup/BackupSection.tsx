@@ -59,6 +59,7 @@ export function BackupSection() {
   const spinner = <ActivityIndicator aria-label="Working" color={colors.accentText} />;
   return (
     <Section title="Backup">
+      {outcome && <BackupNotice outcome={outcome} />}
       <ListGroup>
         <ListRow
           icon="export-variant"
@@ -85,7 +86,6 @@ export function BackupSection() {
           onPress={chooseBackup}
         />
       </ListGroup>
-      {outcome && <BackupNotice outcome={outcome} />}
       <ImportSheet preview={preview} onClose={() => setPreview(null)} onConfirm={confirmImport} />
     </Section>
   );

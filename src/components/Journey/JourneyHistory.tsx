@@ -85,7 +85,7 @@ export function JourneyHistory({ todayDate }: { todayDate: string }) {
 function SwipeHint() {
   return (
     <AppText aria-hidden variant="footnote" color="textSecondary" style={styles.hint}>
-      Swipe left on a hike to delete it.
+      Swipe left to delete a hike.
     </AppText>
   );
 }

@@ -17,7 +17,7 @@ const versionSchema = z.object({ version: z.int().check(z.gte(1)) });
 /** The first characters of a backup, without whitespace. */
 const BACKUP_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
 /** A backup ends by closing its `sessions` array and then itself. */
-const BACKUP_SUFFIX_PATTERN = /\]\s*\}$/;
+const BACKUP_SUFFIX_PATTERN = /\][\s,]*\}$/;
 
 /** Reads the text of a backup file. It never throws, and accepts or refuses the file as a whole. */
 export function parseBackup(text: string): ParseResult {
