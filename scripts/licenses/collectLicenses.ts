@@ -38,6 +38,17 @@ const LICENSE_SOURCES = {
   },
 };
 
+/** For packages whose license file is missing or names no holder: a source file that does. */
+const NOTICE_FILE_NAMES: Record<string, string> = {
+  "@googlemaps/polyline-codec": "src/index.ts",
+  "@react-native-async-storage/async-storage": "apple/legacy_storage/RNCAsyncStorage.h",
+  "@react-native/asset-utils": "src/index.js",
+  "@react-native/js-polyfills": "index.js",
+  "@react-native/normalize-colors": "index.js",
+  "@react-native/virtualized-lists": "index.js",
+  "metro-runtime": "src/modules/asyncRequire.js.flow",
+};
+
 /** A line that starts with "Copyright" and goes on with a copyright sign or a year. */
 const COPYRIGHT_PATTERN = /^[\s#_*]*(Copyright:? +(?:\(c\)|©|&copy;|\d{4}).*?)[_\s]*$/gim;
 
@@ -58,10 +69,15 @@ function readPackage(packageName: string): Work {
   if (!(license in LICENSE_SOURCES)) {
     throw new Error(`LICENSE_SOURCES has no entry for license "${license}" of ${packageName}`);
   }
-  const fileName = readdirSync(directory).find(name => /^licen[cs]e/i.test(name));
+  const fileName =
+    NOTICE_FILE_NAMES[packageName] ??
+    readdirSync(directory).find(name => /^licen[cs]e/i.test(name));
   const notice = fileName && readNotice(path.join(directory, fileName));
   // A package without a copyright line is credited to the author in its package.json.
   const authorName = (author?.name ?? author ?? "").replace(/\s*[<(].*/, "");
+  if (!notice && !authorName) {
+    throw new Error(`${packageName} names no copyright holder; add it to NOTICE_FILE_NAMES`);
+  }
   return { name: packageName, notice: notice || authorName, licenseId: license };
 }
 

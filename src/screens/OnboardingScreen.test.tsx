@@ -16,6 +16,12 @@ async function openShieldStep(scenario = "fresh-install") {
   return services;
 }
 
+function fireScrollEvent(eventName, pageIndex) {
+  const [pager] = screen.UNSAFE_getAllByType(ScrollView);
+  const contentOffset = { x: pageIndex * Dimensions.get("window").width, y: 0 };
+  return applyChange(() => fireEvent(pager, eventName, { nativeEvent: { contentOffset } }));
+}
+
 const getHeading = name => screen.getByRole("heading", { name });
 
 it("shows three cards, one at a time, each with the not-for-navigation notice", async () => {
@@ -42,12 +48,20 @@ it("follows a swipe back to the previous card", async () => {
   await press("Continue");
   await press("Continue");
 
-  const contentOffset = { x: Dimensions.get("window").width, y: 0 };
-  await applyChange(() =>
-    fireEvent.scroll(screen.UNSAFE_getAllByType(ScrollView)[0], { nativeEvent: { contentOffset } }),
-  );
+  await fireScrollEvent("scrollBeginDrag", 2);
+  await fireScrollEvent("scroll", 1);
 
   expect(getHeading("Follow real trails")).toBeOnTheScreen();
+});
+
+it("counts a Continue that is tapped before the previous scroll has ended", async () => {
+  await launchApp({ scenario: "fresh-install" });
+  await press("Continue");
+  await press("Continue");
+
+  await fireScrollEvent("scroll", 1);
+
+  expect(getHeading("See how far you go")).toBeOnTheScreen();
 });
 
 it.each([true, false])("slides only without Reduce Motion (%s)", async isReduceMotionEnabled => {

@@ -10,7 +10,7 @@ export function PrivacyScreen() {
       <EmptyState
         illustration="privacy"
         title="We collect nothing"
-        message="No account, no analytics, no ads and no location."
+        message="No account, analytics, ads or location."
       />
       <TextCard
         icon="cellphone-lock"

@@ -8,7 +8,7 @@ import {
   terminateApp,
   typeText,
 } from "../../test/support/launchApp";
-import { getStorageKey } from "../store/persistence/storedSlices";
+import { readStoredSlice } from "../../test/support/readStoredSlice";
 
 async function openSettings(scenario = "subscriber", seed = undefined) {
   const services = await launchApp({ scenario, seed });
@@ -19,8 +19,6 @@ async function openSettings(scenario = "subscriber", seed = undefined) {
 const getRow = name => screen.getByRole("button", { name });
 const getChoice = (groupLabel, name) =>
   within(screen.getByLabelText(groupLabel)).getByRole("radio", { name });
-const readStoredSlice = ({ storage }, sliceName) =>
-  JSON.parse(storage.items.get(getStorageKey(sliceName))).state;
 
 it.each([
   ["Appearance", "Light"],

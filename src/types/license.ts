@@ -1,6 +1,6 @@
 export interface LicensedWork {
   name: string;
-  /** The copyright lines. Empty if the work publishes none. */
+  /** The copyright lines. If the work publishes none, its author. */
   notice: string;
 }
 

@@ -26,6 +26,8 @@ export function IntroPager({ onFinished }: { onFinished: () => void }) {
   const { width } = useWindowDimensions();
   const { isReduced } = useMotion();
   const scrollRef = useRef<ScrollViewInstance>(null);
+  /** True from Continue until its scroll ends, during which the offset lags `currentIndex`. */
+  const isAdvancing = useRef(false);
   const [currentIndex, setCurrentIndex] = useState(0);
   const positionLabel = `Page ${currentIndex + 1} of ${CARDS.length}`;
   useAnnouncement(positionLabel);
@@ -33,6 +35,7 @@ export function IntroPager({ onFinished }: { onFinished: () => void }) {
   function handleContinue(): void {
     const nextIndex = currentIndex + 1;
     if (nextIndex === CARDS.length) return onFinished();
+    isAdvancing.current = true;
     setCurrentIndex(nextIndex);
     scrollRef.current?.scrollTo({ x: nextIndex * width, animated: !isReduced });
   }
@@ -40,7 +43,9 @@ export function IntroPager({ onFinished }: { onFinished: () => void }) {
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offsetX = event.nativeEvent.contentOffset.x;
     const nearestIndex = Math.round(offsetX / width);
-    if (Math.abs(offsetX - nearestIndex * width) < 1) setCurrentIndex(nearestIndex);
+    if (Math.abs(offsetX - nearestIndex * width) >= 1) return;
+    if (nearestIndex === currentIndex) isAdvancing.current = false;
+    else if (!isAdvancing.current) setCurrentIndex(nearestIndex);
   }
 
   return (
@@ -52,7 +57,9 @@ export function IntroPager({ onFinished }: { onFinished: () => void }) {
         bounces={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
-        onScroll={handleScroll}>
+        onScrollBeginDrag={() => (isAdvancing.current = false)}
+        onScroll={handleScroll}
+        style={styles.pager}>
         {CARDS.map((IntroCard, index) => (
           <View key={index} aria-hidden={index !== currentIndex} style={styles.card}>
             <IntroCard isCurrent={index === currentIndex} />
@@ -77,6 +84,7 @@ export function IntroPager({ onFinished }: { onFinished: () => void }) {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    pager: { flex: 1 },
     card: { height: "100%" },
     dots: { flexDirection: "row", justifyContent: "center", gap: spacing.sm },
     dot: {

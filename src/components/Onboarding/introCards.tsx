@@ -73,7 +73,7 @@ export function RewardCard({ isCurrent }: Props) {
       pose={isCurrent ? "resting" : "standing"}
       overline="Badges and park stamps"
       title="See how far you go">
-      <Card>
+      <Card style={styles.rewardCard}>
         <View style={styles.row}>
           <MilestoneBadge thresholdMiles={1} isUnlocked size={REWARD_SIZE} />
           <ParkStamp parkId="acad" isStamped size={REWARD_SIZE} />
@@ -81,15 +81,16 @@ export function RewardCard({ isCurrent }: Props) {
           <ParkStamp parkId="grca" isStamped size={REWARD_SIZE} />
         </View>
         <AppText color="textSecondary" align="center">
-          Miles earn badges. Finish a trail, and its park stamp is yours.
+          Miles earn badges. Trails earn stamps.
         </AppText>
-      </Card>
-      <Card style={styles.notice}>
-        <ListRow
-          icon="compass-off-outline"
-          title="For your desk, not the trail"
-          subtitle={NAVIGATION_DISCLAIMER}
-        />
+        <View>
+          <Divider />
+          <ListRow
+            icon="compass-off-outline"
+            title="For your desk, not the trail"
+            subtitle={NAVIGATION_DISCLAIMER}
+          />
+        </View>
       </Card>
     </OnboardingPage>
   );
@@ -110,5 +111,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-around" },
   figure: { flex: 1, alignItems: "center" },
   route: { height: EXAMPLE_ROUTE_HEIGHT },
-  notice: { paddingVertical: spacing.xs },
+  rewardCard: { paddingBottom: spacing.xs },
 });

@@ -15,7 +15,7 @@ const FAMILY_BENEFIT = "Share with your family";
 
 function selectPitch(state: RootState): string {
   const status = selectSubscriptionStatus(state);
-  if (status === "lapsed") return "Your subscription has ended. Your miles are still here.";
+  if (status === "lapsed") return "Your subscription has ended. Your miles stay.";
   if (status === "freeHikeAvailable") return "Your first hike is free. Subscribe for the rest.";
   const progress = selectSetupProgress(state);
   if (!progress || !isUnderway(progress)) return "You've walked your free hike.";

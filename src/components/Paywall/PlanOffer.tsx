@@ -2,7 +2,6 @@ import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { formatRenewal } from "../../helpers/formatPlan";
-import { useAppSelector } from "../../hooks/useAppStore";
 import type { Billing } from "../../hooks/useBilling";
 import { usePlans } from "../../hooks/usePlans";
 import { spacing } from "../../theme/tokens";
@@ -16,13 +15,12 @@ import { PaywallLinks } from "./PaywallLinks";
 import { PaywallPitch } from "./PaywallPitch";
 import { PlanList } from "./PlanList";
 
-/** The scene until a trail is chosen. */
-const DEFAULT_PARK_ID = "mora";
+/** Its sun is on the left, clear of the Close button. */
+const SCENE_PARK_ID = "yose";
 /** Lower than a `SceneHero`, so that both plans show without scrolling. */
 const SCENE_HEIGHT_FRACTION = 0.26;
 
 export function PlanOffer({ billing, onClose }: { billing: Billing; onClose: () => void }) {
-  const parkId = useAppSelector(state => state.lastSetup.trail?.parkId ?? DEFAULT_PARK_ID);
   const insets = useSafeAreaInsets();
   const sceneHeight = insets.top + Math.round(useWindowDimensions().height * SCENE_HEIGHT_FRACTION);
   const { plans, reloadPlans } = usePlans();
@@ -55,7 +53,11 @@ export function PlanOffer({ billing, onClose }: { billing: Billing; onClose: () 
   return (
     <SceneScreen
       scene={
-        <ParkScene parkId={parkId} height={sceneHeight} overlayHeight={insets.top} hiker="standing">
+        <ParkScene
+          parkId={SCENE_PARK_ID}
+          height={sceneHeight}
+          overlayHeight={insets.top}
+          hiker="standing">
           <View style={[styles.closeButton, { marginTop: insets.top }]}>
             <IconButton variant="scene" icon="close" label="Close" onPress={onClose} />
           </View>
@@ -80,7 +82,7 @@ export function PlanOffer({ billing, onClose }: { billing: Billing; onClose: () 
       {plan && (
         <AppText variant="footnote" color="textSecondary" align="center">
           Billed to your Apple Account. It renews automatically unless you cancel in Settings at
-          least 24 hours before the {plan.freeTrial ? "trial or period" : "period"} ends.
+          least 24 hours before the next charge.
         </AppText>
       )}
     </SceneScreen>

@@ -26,7 +26,7 @@ export function DisplaySection() {
     <Section title="Display">
       <ListGroup>
         <View style={styles.choice}>
-          <ListRow icon="theme-light-dark" title="Appearance" subtitle="A hike is always dark" />
+          <ListRow icon="theme-light-dark" title="Appearance" subtitle="The timer is always dark" />
           <SegmentedControl
             label="Appearance"
             options={APPEARANCE_OPTIONS}

@@ -23,11 +23,9 @@ export function LicenseRow({ license }: { license: License }) {
           {license.works.map(({ name, notice }) => (
             <View key={name} accessible>
               <AppText variant="labelStrong">{name}</AppText>
-              {notice !== "" && (
-                <AppText variant="footnote" color="textSecondary">
-                  {notice}
-                </AppText>
-              )}
+              <AppText variant="footnote" color="textSecondary">
+                {notice}
+              </AppText>
             </View>
           ))}
           {license.paragraphs.map((paragraph, index) => (

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { applyChange, launchApp, press } from "../../../test/support/launchApp";
-import { getStorageKey } from "../../store/persistence/storedSlices";
+import { readStoredSlice } from "../../../test/support/readStoredSlice";
 
 async function openSetup(scenario) {
   const services = await launchApp({ scenario });
@@ -10,8 +10,6 @@ async function openSetup(scenario) {
 
 const getToggle = () => screen.getByRole("switch", { name: "Shield distracting apps" });
 const setToggle = value => applyChange(() => fireEvent(getToggle(), "valueChange", value));
-const readStoredSession = ({ storage }) =>
-  JSON.parse(storage.items.get(getStorageKey("activeSession"))).state.session;
 
 it("is disabled until the authorization is known", async () => {
   const { shield } = await openSetup("shield-checking");
@@ -132,6 +130,9 @@ it.each([
 
   await press("Start");
 
-  expect(readStoredSession(services)).toMatchObject({ state: "running", shielded });
+  expect(readStoredSlice(services, "activeSession").session).toMatchObject({
+    state: "running",
+    shielded,
+  });
   expect(services.shield.isShielding()).toBe(shielded);
 });
