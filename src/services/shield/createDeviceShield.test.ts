@@ -33,6 +33,39 @@ it("confirms notDetermined after 2 seconds", async () => {
   expect(listener.mock.calls).toMatchObject([[{ authorization: "notDetermined" }]]);
 });
 
+it("does not request authorization at launch without a stored selection", async () => {
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(native.requestAuthorization).not.toHaveBeenCalled();
+});
+
+it("does not request authorization at launch once iOS has reported the status", async () => {
+  setNativeAuthorization("denied");
+
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(native.requestAuthorization).not.toHaveBeenCalled();
+});
+
+it("restores an earlier approval without reporting notDetermined", async () => {
+  setNativeAuthorization("notDetermined");
+  native.requestAuthorization.mockImplementation(async () => setNativeAuthorization("approved"));
+
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(listener.mock.calls).toEqual([[{ authorization: "approved", selection: SELECTION }]]);
+});
+
+it("stops checking if the request at launch fails", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+  setNativeAuthorization("notDetermined");
+  native.requestAuthorization.mockRejectedValue(new Error("networkError"));
+
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(listener.mock.calls).toMatchObject([[{ authorization: "notDetermined" }]]);
+});
+
 it("reports an authorization change without waiting", async () => {
   setNativeAuthorization("approved");
 

@@ -23,12 +23,25 @@ export function createDeviceShield(native: Spec): Shield {
     getStatus().then(statusChanges.emit, console.warn);
   }
 
-  native.onAuthorizationChange(emitStatus);
-  native.startEvents();
-  setTimeout(() => {
+  /**
+   * Apple documents that the status is loaded only by a successful request, which shows no prompt
+   * to a user who has approved. A stored selection is the evidence of that approval.
+   */
+  async function restoreAuthorization() {
+    const { authorization, selection } = await getStatus();
+    const hasSelection = Object.values(selection).some(count => count > 0);
+    if (authorization === "checking" && hasSelection) await native.requestAuthorization();
+  }
+
+  async function finishChecking() {
+    await restoreAuthorization().catch(console.warn);
     isChecking = false;
     emitStatus();
-  }, CHECKING_TIMEOUT_MS);
+  }
+
+  native.onAuthorizationChange(emitStatus);
+  native.startEvents();
+  setTimeout(() => void finishChecking(), CHECKING_TIMEOUT_MS);
 
   return {
     getStatus,

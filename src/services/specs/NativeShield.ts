@@ -10,7 +10,7 @@ type NativeShieldStatus = {
 
 export interface Spec extends TurboModule {
   getStatus(): Promise<NativeShieldStatus>;
-  /** Resolves after a refusal too. */
+  /** Shows no prompt if the app is authorized. A refusal resolves, and removes the selection. */
   requestAuthorization(): Promise<void>;
   /** Resolves when the picker has closed. */
   presentPicker(): Promise<void>;
