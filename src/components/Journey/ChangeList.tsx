@@ -18,7 +18,9 @@ export function ChangeList({ changes }: { changes: Change[] }) {
       {changes.map(({ icon, text }) => (
         <View key={text} style={styles.row}>
           <Icon name={icon} color="accentText" />
-          <AppText style={styles.text}>{text}</AppText>
+          <AppText variant="label" style={styles.text}>
+            {text}
+          </AppText>
         </View>
       ))}
     </View>
@@ -28,7 +30,7 @@ export function ChangeList({ changes }: { changes: Change[] }) {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     list: {
-      gap: spacing.sm,
+      gap: spacing.md,
       padding: spacing.lg,
       borderRadius: radius.md,
       backgroundColor: colors.surfaceRaised,
