@@ -1,4 +1,4 @@
-import type * as z from "zod/mini";
+import * as z from "zod/mini";
 import { historySchema } from "../../types/history";
 import { activeSessionStateSchema } from "../activeSession/activeSessionSlice";
 import { catalogStateSchema } from "../catalog/catalogSlice";
@@ -24,14 +24,17 @@ interface StoredFormat<State> {
   migrations: Migration[];
 }
 
-/** A change to a schema needs a migration: see docs/data-formats.md. */
+/**
+ * A change to a schema needs a migration: see docs/data-formats.md. The schemas of the two large
+ * slices are compiled, since interpreting them would take most of a launch.
+ */
 export const STORED_FORMATS: { [Name in StoredSliceName]: StoredFormat<RootState[Name]> } = {
   activeSession: { schema: activeSessionStateSchema, migrations: [] },
-  history: { schema: historySchema, migrations: [] },
+  history: { schema: z.compile(historySchema), migrations: [] },
   lastSetup: { schema: lastSetupSchema, migrations: [] },
   entitlement: { schema: entitlementSchema, migrations: [] },
   settings: { schema: settingsSchema, migrations: [] },
-  catalog: { schema: catalogStateSchema, migrations: [] },
+  catalog: { schema: z.compile(catalogStateSchema), migrations: [] },
 };
 
 export function getStorageKey(sliceName: StoredSliceName): string {
