@@ -91,6 +91,33 @@ describe("a rendering error", () => {
     expect(screen.getByText("10:30")).toBeOnTheScreen();
   });
 
+  it("lets the user end the session, which lifts its shield", async () => {
+    const { shield } = await launchWithRenderError();
+
+    await press("End early");
+    await press("End hike");
+
+    expect(await screen.findByRole("button", { name: "Change setup" })).toBeOnTheScreen();
+    expect(shield.isShielding()).toBe(false);
+  });
+
+  it("lets the user skip Recap, and keeps the completed session", async () => {
+    const services = await launchWithRenderError();
+    await advanceTime(services, 15 * MINUTE_MS);
+
+    await press("Go to Home");
+
+    expect(await screen.findByRole("button", { name: /50 minutes today/ })).toBeOnTheScreen();
+  });
+
+  it("lets the user export history", async () => {
+    const { files } = await launchWithRenderError();
+
+    await press("Save a backup");
+
+    expect(JSON.parse(files.state.sharedFile.contents).sessions).toHaveLength(15);
+  });
+
   it("lets the session complete behind the recovery screen", async () => {
     const services = await launchWithRenderError();
     await advanceTime(services, 15 * MINUTE_MS);

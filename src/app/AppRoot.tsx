@@ -45,13 +45,13 @@ export function AppRoot({ services }: { services: AppServices }) {
           {launch.status === "ready" && (
             <Provider store={launch.store}>
               <AppearanceProvider>
-                <ErrorBoundary>
-                  <ClockTickProvider>
-                    <UnsavedChangesLayout>
+                <UnsavedChangesLayout>
+                  <ErrorBoundary>
+                    <ClockTickProvider>
                       <RootNavigator />
-                    </UnsavedChangesLayout>
-                  </ClockTickProvider>
-                </ErrorBoundary>
+                    </ClockTickProvider>
+                  </ErrorBoundary>
+                </UnsavedChangesLayout>
               </AppearanceProvider>
             </Provider>
           )}

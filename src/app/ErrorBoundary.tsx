@@ -1,4 +1,5 @@
 import { Component, type ReactNode } from "react";
+import { RenderErrorActions } from "../components/Recovery/RenderErrorActions";
 import { RenderErrorScreen } from "../screens/RenderErrorScreen";
 
 /** The store and its listeners live above this boundary, so a session survives an error below it. */
@@ -11,6 +12,9 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
   override render() {
     if (!this.state.hasError) return this.props.children;
-    return <RenderErrorScreen onRetry={() => this.setState({ hasError: false })} />;
+    const retry = () => this.setState({ hasError: false });
+    return (
+      <RenderErrorScreen onRetry={retry} footer={<RenderErrorActions onSessionClosed={retry} />} />
+    );
   }
 }

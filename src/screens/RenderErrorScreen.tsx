@@ -1,9 +1,15 @@
+import type { ReactNode } from "react";
 import { EmptyState } from "../components/Common/EmptyState";
 import { Screen } from "../components/Common/Screen";
 
-export function RenderErrorScreen({ onRetry }: { onRetry: () => void }) {
+interface Props {
+  onRetry: () => void;
+  footer?: ReactNode;
+}
+
+export function RenderErrorScreen({ onRetry, footer }: Props) {
   return (
-    <Screen>
+    <Screen footer={footer}>
       <EmptyState
         illustration="recovery"
         title="That screen didn't open"
