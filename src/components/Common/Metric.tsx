@@ -17,7 +17,7 @@ export function Metric({ value, unit, label }: Props) {
     typeof value === "string" ? `${label}, ${value} ${unit ?? ""}`.trim() : undefined;
   return (
     <View accessible aria-label={spokenLabel} style={styles.metric}>
-      <AppText variant="figure">
+      <AppText variant="figure" style={typeof value !== "string" && styles.liveFigure}>
         {value}
         {unit !== undefined && (
           <AppText variant="label" color="textSecondary">{` ${unit}`}</AppText>
@@ -36,5 +36,7 @@ export function MetricRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, rowGap: spacing.sm },
-  metric: { flexGrow: 1, minWidth: "28%" },
+  metric: { flexGrow: 1, minWidth: "20%" },
+  // Digits of equal width keep the row still while a live value changes.
+  liveFigure: { fontVariant: ["tabular-nums"] },
 });
