@@ -3,7 +3,7 @@ import { MAX_PLANNED_MIN, type Session } from "../../types/session";
 import { getLocalDate } from "../calendar/localDate";
 import { getFocusedSec, getPlannedSec, getScheduledEndMs } from "./timer";
 
-export const EXTENSION_MIN = 5;
+const EXTENSION_MIN = 5;
 
 interface SessionStart extends Pick<
   Session,

@@ -7,6 +7,7 @@ export const settingsSchema = z.object({
   reduceMotion: z.enum(["system", "on", "off"]),
   appearance: z.enum(["system", "light", "dark"]),
   keepAwake: z.boolean(),
+  /** Whether Screen Time access was last seen approved, with apps chosen. */
   shieldWasApproved: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
@@ -38,7 +39,9 @@ export const settingsSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(shieldStatusChanged, (state, { payload }) => {
-      if (payload.authorization === "approved") state.shieldWasApproved = true;
+      if (payload.authorization !== "approved") return;
+      // With no selection, the next launch cannot confirm the approval and must not call it revoked.
+      state.shieldWasApproved = Object.values(payload.selection).some(count => count > 0);
     }),
 });
 
