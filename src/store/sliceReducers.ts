@@ -5,6 +5,7 @@ import { deviceSlice } from "./device/deviceSlice";
 import { entitlementSlice } from "./entitlement/entitlementSlice";
 import { historySlice } from "./history/historySlice";
 import { lastSetupSlice } from "./lastSetup/lastSetupSlice";
+import { purchaseSlice } from "./purchase/purchaseSlice";
 import { settingsSlice } from "./settings/settingsSlice";
 import { soundSlice } from "./sound/soundSlice";
 import { statusSlice } from "./status/statusSlice";
@@ -18,6 +19,7 @@ export const sliceReducers = {
   entitlement: entitlementSlice.reducer,
   history: historySlice.reducer,
   lastSetup: lastSetupSlice.reducer,
+  purchase: purchaseSlice.reducer,
   settings: settingsSlice.reducer,
   sound: soundSlice.reducer,
   status: statusSlice.reducer,

@@ -1,5 +1,5 @@
 import type { ComponentProps } from "react";
-import type { BillingOutcome } from "../../store/purchase/billingActions";
+import type { BillingOutcome } from "../../store/purchase/purchaseThunks";
 import { Notice } from "../Common/Notice";
 
 const ERROR = { tone: "error", icon: "alert-circle-outline" } as const;

@@ -3,11 +3,17 @@ import type { AppThunk } from "../storeTypes";
 import { entitlementReceived } from "./entitlementSlice";
 
 const STORE_TIMEOUT_MS = 3000;
+/** Longer than any entitlement request that was in flight during a purchase. */
+const STALE_REPLY_WINDOW_MS = 60_000;
 
+/** Ignores an inactive `entitlement` shortly after a verified purchase, which it must predate. */
 export function cacheEntitlement(entitlement: StoreEntitlement): AppThunk {
-  return (dispatch, _getState, { clock }) => {
-    const checkedAt = new Date(clock.getNowMs()).toISOString();
-    dispatch(entitlementReceived({ ...entitlement, checkedAt }));
+  return (dispatch, getState, { clock }) => {
+    const nowMs = clock.getNowMs();
+    const { verifiedAtMs } = getState().purchase;
+    const isPurchaseRecent = verifiedAtMs !== null && nowMs - verifiedAtMs < STALE_REPLY_WINDOW_MS;
+    if (isPurchaseRecent && !entitlement.active) return;
+    dispatch(entitlementReceived({ ...entitlement, checkedAt: new Date(nowMs).toISOString() }));
   };
 }
 
