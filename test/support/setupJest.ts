@@ -1,4 +1,4 @@
-import { configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock(
@@ -9,3 +9,7 @@ jest.mock("react-native/Libraries/Modal/Modal", () => jest.requireActual("./Mock
 
 configure({ asyncUtilTimeout: 15_000 });
 setUpTests();
+
+// Testing Library's own hook yields to the event loop before it unmounts, so the pending timers of
+// transitions and lists would update state outside `act`. The `pure` import lets this one run first.
+afterEach(cleanupAsync);
