@@ -101,6 +101,8 @@ export function getPanelSections(environment: DevEnvironment): PanelSection[] {
         createToggle("Prompt is denied", shield, "promptResult", ["denied", "approved"]),
         createToggle("Picker gives 0", shield, "pickerApplicationCount", [0, 6]),
         createToggle("Picker gives 51", shield, "pickerApplicationCount", [51, 6]),
+        createToggle("Prompt fails", shield, "failsToAuthorize", [true, false]),
+        createToggle("Picker fails", shield, "failsToPresentPicker", [true, false]),
         createToggle("Shield fails", shield, "failsToApply", [true, false]),
       ],
     },

@@ -5,6 +5,7 @@ import { getChromiumLaunchOptions } from "../browser/getChromiumLaunchOptions";
 import { openScenario } from "../browser/previewActions";
 import { spawnPreview } from "../browser/spawnPreview";
 import { captureScenes } from "../scenes/captureScenes";
+import { captureStrip } from "./captureStrip";
 import { emulateScreenSize, emulateTextScale } from "./emulateDevice";
 import type { ScreenshotState } from "./ScreenshotState";
 import { catalogStates } from "./states/catalogStates";
@@ -80,6 +81,7 @@ async function captureScreenshots(): Promise<void> {
   }
   if (options.only === undefined) {
     await captureScenes(await browser.newPage(), path.join(options.output, "scenes"));
+    if (options.theme === undefined) await captureStrip(await browser.newPage(), options.output);
   }
   await browser.close();
   preview.stop();
