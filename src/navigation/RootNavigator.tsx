@@ -21,6 +21,7 @@ import { useMotion } from "../theme/MotionContext";
 import { useTheme } from "../theme/ThemeContext";
 import type { Theme } from "../theme/themes";
 import type { RootStackParamList } from "../types/navigation";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { TabNavigator } from "./TabNavigator";
 import { getTransitions } from "./transitions";
 
@@ -40,7 +41,9 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
-        <Stack.Group screenOptions={replace}>
+        <Stack.Group
+          screenOptions={replace}
+          screenLayout={({ children }) => <DoubleTapGuard>{children}</DoubleTapGuard>}>
           {phase === "onboarding" && (
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
           )}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useRootNavigation } from "../../hooks/useRootNavigation";
+import { useGoBack } from "../../hooks/useGoBack";
 import { spacing } from "../../theme/tokens";
 import type { CatalogFailure } from "../../types/catalog";
 import { EmptyState } from "../Common/EmptyState";
@@ -27,14 +27,14 @@ export function TrailsSkeleton() {
 
 /** Takes the position of the rows if a park has none: without trails, failed, or still loading. */
 export function TrailsEmptyState({ parkName, isCached, failure, onRetry }: Props) {
-  const navigation = useRootNavigation();
+  const goBack = useGoBack();
   if (isCached) {
     return (
       <EmptyState
         illustration="no-trails"
         title="No marked trails"
         message={`The National Park Service lists no marked trails in ${parkName}.`}
-        action={{ label: "Choose another park", onPress: navigation.goBack }}
+        action={{ label: "Choose another park", onPress: goBack }}
       />
     );
   }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useRootNavigation } from "../../hooks/useRootNavigation";
+import { useGoBack } from "../../hooks/useGoBack";
 import { darkTheme } from "../../theme/themes";
 import { size, spacing } from "../../theme/tokens";
 import { AppText } from "../Common/AppText";
@@ -18,7 +18,7 @@ const BAR_HEIGHT = size.touchTarget + 2 * spacing.sm;
 
 /** The back button. A bar with `title` fades in behind it as the artwork scrolls away. */
 export function TrailsTopBar({ title, scrollY, sceneHeight }: Props) {
-  const navigation = useRootNavigation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const backdropStyle = useAnimatedStyle(() => {
     const endY = sceneHeight - BAR_HEIGHT;
@@ -33,7 +33,7 @@ export function TrailsTopBar({ title, scrollY, sceneHeight }: Props) {
           {title}
         </AppText>
       </Animated.View>
-      <IconButton icon="chevron-left" label="Back" variant="scene" onPress={navigation.goBack} />
+      <IconButton icon="chevron-left" label="Back" variant="scene" onPress={goBack} />
     </View>
   );
 }
