@@ -1,14 +1,10 @@
-import type { ReactNode, Ref } from "react";
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  type ScrollViewInstance,
-} from "react-native";
+import type { ReactNode, RefObject } from "react";
+import { KeyboardAvoidingView, StyleSheet, type ScrollViewInstance } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Theme } from "../../theme/themes";
 import { spacing } from "../../theme/tokens";
 import { useStyles } from "../../theme/useStyles";
+import { FormScrollView } from "./FormScrollView";
 import { ScreenFooter } from "./ScreenFooter";
 
 interface Props {
@@ -16,7 +12,7 @@ interface Props {
   header?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollViewInstance>;
+  scrollRef?: RefObject<ScrollViewInstance | null>;
   children: ReactNode;
 }
 
@@ -31,16 +27,16 @@ export function Screen({ header, footer, scrollRef, children }: Props) {
       keyboardVerticalOffset={spacing.md - Math.max(insets.bottom, spacing.md)}
       style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
-      <ScrollView
+      <FormScrollView
         ref={scrollRef}
         keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
+
         contentContainerStyle={[
           styles.content,
           { paddingBottom: footer ? spacing.sm : insets.bottom + spacing.lg },
         ]}>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </KeyboardAvoidingView>
   );

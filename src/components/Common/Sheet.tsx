@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Theme } from "../../theme/themes";
 import { radius, size, spacing } from "../../theme/tokens";
 import { useStyles } from "../../theme/useStyles";
 import { AppText } from "./AppText";
+import { FormScrollView } from "./FormScrollView";
 
 interface Props {
   isOpen: boolean;
@@ -29,19 +30,24 @@ export function Sheet({ isOpen, title, onClose, onClosed, children }: Props) {
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { paddingTop: insets.top }]}>
-        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          accessible={false}
+          aria-hidden
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { marginBottom: Math.max(insets.bottom, spacing.sm) }]}>
-          <ScrollView
+          <FormScrollView
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
+
             contentContainerStyle={styles.content}>
             <AppText variant="titleMedium" role="heading">
               {title}
             </AppText>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>

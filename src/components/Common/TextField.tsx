@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { useContext, useRef, useState, type ReactNode } from "react";
+import { StyleSheet, TextInput, View, type HostInstance, type TextInputProps } from "react-native";
 import { useTheme } from "../../theme/ThemeContext";
 import type { Theme } from "../../theme/themes";
 import { getMaxFontScale, radius, size, spacing, typography } from "../../theme/tokens";
 import { useStyles } from "../../theme/useStyles";
 import { FieldError } from "./FieldError";
+import { FocusedFieldContext } from "./FormScrollView";
 import { Icon, type IconName } from "./Icon";
 
 interface Props extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
@@ -19,9 +20,19 @@ export function TextField({ label, error, icon, trailing, ...inputProps }: Props
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<HostInstance>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
+
+  function handleFocusChange(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    setFocusedField(hasFocus ? fieldRef.current : null);
+  }
+
   return (
     <View style={styles.container}>
-      <View style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View
+        ref={fieldRef}
+        style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
@@ -29,8 +40,8 @@ export function TextField({ label, error, icon, trailing, ...inputProps }: Props
           maxFontSizeMultiplier={getMaxFontScale(typography.body.fontSize)}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => handleFocusChange(true)}
+          onBlur={() => handleFocusChange(false)}
           style={styles.input}
           {...inputProps}
         />
