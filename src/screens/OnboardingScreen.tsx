@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { FadeIn, ReduceMotion } from "react-native-reanimated";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { IntroPager } from "../components/Onboarding/IntroPager";
 import { ShieldStep } from "../components/Onboarding/ShieldStep";
 import { useAppDispatch } from "../hooks/useAppStore";
 import { onboardingFinished } from "../store/settings/settingsSlice";
+import { IGNORE_SYSTEM_SETTING } from "../theme/animations";
 import { durationMs } from "../theme/tokens";
 
-const FADE_IN = FadeIn.duration(durationMs.fade).reduceMotion(ReduceMotion.Never);
+const FADE_IN = FadeIn.duration(durationMs.fade).reduceMotion(IGNORE_SYSTEM_SETTING);
 
 export function OnboardingScreen() {
   const dispatch = useAppDispatch();

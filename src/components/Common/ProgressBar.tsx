@@ -1,12 +1,12 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
   withTiming,
 } from "react-native-reanimated";
+import { getTimingConfig, IGNORE_SYSTEM_SETTING } from "../../theme/animations";
 import { useMotion } from "../../theme/MotionContext";
 import type { Theme } from "../../theme/themes";
 import { durationMs, radius, size } from "../../theme/tokens";
@@ -35,8 +35,8 @@ function EarnedFill({ fraction }: { fraction: number }) {
   const { isReduced } = useMotion();
   const scale = useSharedValue(isReduced ? 1 : 0);
   useEffect(() => {
-    const growth = withTiming(1, { duration: durationMs.reward, reduceMotion: ReduceMotion.Never });
-    scale.set(withDelay(durationMs.fade * 2, growth, ReduceMotion.Never));
+    const growth = withTiming(1, getTimingConfig(durationMs.reward));
+    scale.set(withDelay(durationMs.fade * 2, growth, IGNORE_SYSTEM_SETTING));
   }, [scale]);
   const growthStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: scale.get() }] }));
   return (

@@ -7,6 +7,7 @@ import Animated, {
   withSpring,
 } from "react-native-reanimated";
 import type { Recap } from "../../domain/progress/recap";
+import { IGNORE_SYSTEM_SETTING } from "../../theme/animations";
 import { useMotion } from "../../theme/MotionContext";
 import { durationMs, spacing } from "../../theme/tokens";
 import { AppText } from "../Common/AppText";
@@ -17,6 +18,11 @@ import { ParkStamp } from "../Rewards/ParkStamp";
 
 const BADGE_SIZE = 60;
 const INITIAL_BADGE_SCALE = 0.6;
+const BADGE_SPRING = {
+  duration: durationMs.reward,
+  dampingRatio: 0.5,
+  reduceMotion: IGNORE_SYSTEM_SETTING,
+};
 
 export function RewardList({ recap }: { recap: Recap }) {
   const { progress, hasFinishedTrail, hasNewStamp, newMilestones } = recap;
@@ -47,9 +53,7 @@ function RewardRow(props: { overline: string; title: string; children: ReactNode
   const { isReduced } = useMotion();
   const scale = useSharedValue(isReduced ? 1 : INITIAL_BADGE_SCALE);
   useEffect(() => {
-    scale.set(
-      withDelay(durationMs.fade, withSpring(1, { duration: durationMs.reward, dampingRatio: 0.5 })),
-    );
+    scale.set(withDelay(durationMs.fade, withSpring(1, BADGE_SPRING), IGNORE_SYSTEM_SETTING));
   }, [scale]);
   const badgeStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (

@@ -12,6 +12,7 @@ import Animated, {
   type SharedValue,
 } from "react-native-reanimated";
 import type { RouteLayout } from "../../domain/route/routeLayout";
+import { getTimingConfig, IGNORE_SYSTEM_SETTING } from "../../theme/animations";
 import { useMotion } from "../../theme/MotionContext";
 import { useTheme } from "../../theme/ThemeContext";
 import type { Theme } from "../../theme/themes";
@@ -21,7 +22,7 @@ import { useStyles } from "../../theme/useStyles";
 const DISC_SIZE = 26;
 const HALO_SIZE = 40;
 const HALO_MIN_SCALE = 0.78;
-const PULSE_TIMING = { duration: 1800, easing: Easing.inOut(Easing.sin) };
+const PULSE_TIMING = getTimingConfig(1800, Easing.inOut(Easing.sin));
 
 interface HikerMarkerProps {
   layout: RouteLayout;
@@ -37,7 +38,8 @@ export function HikerMarker({ layout: { points, fractions }, progress }: HikerMa
   useEffect(() => {
     haloScale.set(1);
     if (canLoop) {
-      haloScale.set(withRepeat(withTiming(HALO_MIN_SCALE, PULSE_TIMING), -1, true));
+      const pulse = withTiming(HALO_MIN_SCALE, PULSE_TIMING);
+      haloScale.set(withRepeat(pulse, -1, true, undefined, IGNORE_SYSTEM_SETTING));
     }
     return () => cancelAnimation(haloScale);
   }, [canLoop, haloScale]);

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, View, type LayoutRectangle } from "react-native";
 import { useSharedValue, withTiming } from "react-native-reanimated";
+import { getTimingConfig } from "../../theme/animations";
 import { useMotion } from "../../theme/MotionContext";
 import { durationMs } from "../../theme/tokens";
 import { RouteDrawing } from "./RouteDrawing";
@@ -26,7 +27,7 @@ export function RouteMap({ encodedRoute, lengthMiles, progress }: RouteMapProps)
 
   useEffect(() => {
     animatedProgress.set(
-      isReduced ? progress : withTiming(progress, { duration: durationMs.reward }),
+      isReduced ? progress : withTiming(progress, getTimingConfig(durationMs.reward)),
     );
   }, [animatedProgress, isReduced, progress]);
 

@@ -7,6 +7,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
+import { getTimingConfig } from "../../theme/animations";
 import { useMotion } from "../../theme/MotionContext";
 import { durationMs } from "../../theme/tokens";
 import type { HikerPose } from "../../types/scene";
@@ -48,7 +49,7 @@ export const Hiker = memo(function Hiker({ pose, style }: HikerProps) {
   const phase = useLoopPhase(WALK_CYCLE_MS, isWalking);
   const stride = useSharedValue(0);
   useEffect(() => {
-    stride.set(withTiming(isWalking ? 1 : 0, { duration: durationMs.fade }));
+    stride.set(withTiming(isWalking ? 1 : 0, getTimingConfig(durationMs.fade)));
   }, [isWalking, stride]);
   const skeleton = useDerivedValue(() =>
     getSkeleton(phase.get(), isSeated ? 0 : stride.get(), isSeated),

@@ -2,12 +2,12 @@ import { useEffect } from "react";
 import {
   cancelAnimation,
   Easing,
-  ReduceMotion,
-  type SharedValue,
   useSharedValue,
   withRepeat,
   withTiming,
+  type SharedValue,
 } from "react-native-reanimated";
+import { getTimingConfig, IGNORE_SYSTEM_SETTING } from "../../theme/animations";
 
 /**
  * Returns a value whose fractional part runs from 0 to 1 every `periodMs`, on the UI thread. While
@@ -19,14 +19,8 @@ export function useLoopPhase(periodMs: number, isRunning: boolean): SharedValue<
     if (!isRunning) {
       return;
     }
-    // The caller applies the app's Reduce Motion setting, which can override the system's.
-    const reduceMotion = ReduceMotion.Never;
-    const cycle = withTiming(phase.get() + 1, {
-      duration: periodMs,
-      easing: Easing.linear,
-      reduceMotion,
-    });
-    phase.set(withRepeat(cycle, -1, false, undefined, reduceMotion));
+    const cycle = withTiming(phase.get() + 1, getTimingConfig(periodMs, Easing.linear));
+    phase.set(withRepeat(cycle, -1, false, undefined, IGNORE_SYSTEM_SETTING));
     return () => cancelAnimation(phase);
   }, [isRunning, periodMs, phase]);
   return phase;

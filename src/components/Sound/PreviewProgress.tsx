@@ -2,12 +2,12 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   Easing,
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
 import { PREVIEW_DURATION_MS } from "../../domain/sound/playback";
+import { getTimingConfig } from "../../theme/animations";
 import type { Theme } from "../../theme/themes";
 import { size } from "../../theme/tokens";
 import { useStyles } from "../../theme/useStyles";
@@ -17,13 +17,7 @@ export function PreviewProgress({ label }: { label: string }) {
   const styles = useStyles(createStyles);
   const fraction = useSharedValue(0);
   useEffect(() => {
-    fraction.set(
-      withTiming(1, {
-        duration: PREVIEW_DURATION_MS,
-        easing: Easing.linear,
-        reduceMotion: ReduceMotion.Never,
-      }),
-    );
+    fraction.set(withTiming(1, getTimingConfig(PREVIEW_DURATION_MS, Easing.linear)));
   }, [fraction]);
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: fraction.get() }] }));
   return (
