@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { getFiveMileTrail } from "../../dev/scenarios/sampleTrails";
 import { seedState } from "../../dev/scenarios/seedState";
 import { seedHikes } from "../../dev/scenarios/seedUsers";
@@ -91,6 +92,15 @@ it("sends a free user's Hike again to the paywall", async () => {
   await press("Hike again");
 
   expect(screen.getByRole("heading", { name: "Keep walking" })).toBeOnTheScreen();
+});
+
+it("announces the end of the hike to VoiceOver", async () => {
+  const services = await launchApp({ scenario: "session-running" });
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await advanceTime(services, 25 * MINUTE_MS);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Hike complete");
 });
 
 describe("a break", () => {

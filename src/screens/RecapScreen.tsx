@@ -11,6 +11,7 @@ import { RewardList } from "../components/Recap/RewardList";
 import { convertSecToMiles } from "../domain/progress/distance";
 import type { Recap } from "../domain/progress/recap";
 import { formatMiles } from "../helpers/formatQuantity";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useAppDispatch, useAppSelector } from "../hooks/useAppStore";
 import { useLastDefined } from "../hooks/useLastDefined";
 import { useServices } from "../hooks/useServices";
@@ -23,6 +24,9 @@ export function RecapScreen() {
   const recap = useLastDefined(useAppSelector(selectRecap));
   const breakEndsAt = useAppSelector(state => state.activeSession.breakEndsAt);
   const isCompleted = recap?.session.state === "completed";
+
+  const resultLabel = isCompleted ? "Hike complete" : "Hike ended early";
+  useAnnouncement(resultLabel);
 
   useEffect(() => {
     if (isCompleted) haptics.play("success");
@@ -38,12 +42,7 @@ export function RecapScreen() {
           parkId={trail.parkId}
           heightFraction={0.42}
           hiker={recap.hasFinishedTrail ? "resting" : "standing"}>
-          <LargeTitle
-            isOnScene
-            align="center"
-            overline={isCompleted ? "Hike complete" : "Hike ended early"}
-            title={formatTitle(recap)}
-          />
+          <LargeTitle isOnScene align="center" overline={resultLabel} title={formatTitle(recap)} />
         </SceneHero>
       }
       footer={<RecapActions recap={recap} />}>

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { ActivityIndicator } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useExclusiveTask } from "../../hooks/useExclusiveTask";
 import {
   exportHistory,
   importHistory,
@@ -9,31 +9,21 @@ import {
   type ImportPreview,
 } from "../../store/backup/backupThunks";
 import { selectHistory } from "../../store/history/historySelectors";
-import { useTheme } from "../../theme/ThemeContext";
 import { ListGroup } from "../Common/ListGroup";
 import { ListRow } from "../Common/ListRow";
 import { Section } from "../Common/Section";
 import { BackupNotice, type BackupOutcome } from "./BackupNotice";
 import { ImportSheet } from "./ImportSheet";
 
-type Task = ExportFormat | "import";
+type TaskName = ExportFormat | "import";
 
 const EMPTY_SUBTITLE = "Available after your first hike";
 
 export function BackupSection() {
   const dispatch = useAppDispatch();
-  const { colors } = useTheme();
   const hasSessions = useAppSelector(state => selectHistory(state).sessions.length > 0);
-  const [runningTask, setRunningTask] = useState<Task | null>(null);
-  const [outcome, setOutcome] = useState<BackupOutcome | null>(null);
+  const { runTask, runningTaskName, outcome } = useExclusiveTask<TaskName, BackupOutcome>();
   const [preview, setPreview] = useState<ImportPreview | null>(null);
-
-  async function runTask(task: Task, run: () => Promise<BackupOutcome | null>): Promise<void> {
-    setOutcome(null);
-    setRunningTask(task);
-    setOutcome(await run());
-    setRunningTask(null);
-  }
 
   function startExport(format: ExportFormat): void {
     void runTask(format, async () => ({ status: await dispatch(exportHistory(format)) }));
@@ -55,8 +45,7 @@ export function BackupSection() {
     });
   }
 
-  const isBusy = runningTask !== null;
-  const spinner = <ActivityIndicator aria-label="Working" color={colors.accentText} />;
+  const isBusy = runningTaskName !== null;
   return (
     <Section title="Backup">
       {outcome && <BackupNotice outcome={outcome} />}
@@ -65,7 +54,7 @@ export function BackupSection() {
           icon="export-variant"
           title="Export journey"
           subtitle={hasSessions ? "A JSON file that you can import later" : EMPTY_SUBTITLE}
-          trailing={runningTask === "json" ? spinner : undefined}
+          isLoading={runningTaskName === "json"}
           disabled={isBusy || !hasSessions}
           onPress={() => startExport("json")}
         />
@@ -73,7 +62,7 @@ export function BackupSection() {
           icon="table-large"
           title="Export history"
           subtitle={hasSessions ? "A CSV file for Numbers or Excel" : EMPTY_SUBTITLE}
-          trailing={runningTask === "csv" ? spinner : undefined}
+          isLoading={runningTaskName === "csv"}
           disabled={isBusy || !hasSessions}
           onPress={() => startExport("csv")}
         />
@@ -81,7 +70,7 @@ export function BackupSection() {
           icon="tray-arrow-down"
           title="Import journey"
           subtitle="Add the hikes of a backup from Files"
-          trailing={runningTask === "import" ? spinner : undefined}
+          isLoading={runningTaskName === "import"}
           disabled={isBusy}
           onPress={chooseBackup}
         />

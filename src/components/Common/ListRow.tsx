@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useTheme } from "../../theme/ThemeContext";
 import { spacing } from "../../theme/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -15,12 +16,16 @@ interface Props {
   /** Replaces the chevron of a row that has `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
+  /** Shows a spinner instead of the chevron. */
+  isLoading?: boolean;
   isDestructive?: boolean;
   disabled?: boolean;
 }
 
 export function ListRow(props: Props) {
-  const { title, subtitle, icon, leading, trailing, onPress, isDestructive, disabled } = props;
+  const { title, subtitle, icon, leading, onPress, isLoading, isDestructive, disabled } = props;
+  const { colors } = useTheme();
+  const trailing = isLoading ? <ActivityIndicator color={colors.accentText} /> : props.trailing;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} color={isDestructive ? "danger" : undefined} />)}
@@ -41,6 +46,7 @@ export function ListRow(props: Props) {
   return (
     <Touchable
       aria-label={subtitle === undefined ? title : `${title}, ${subtitle}`}
+      aria-busy={isLoading}
       onPress={onPress}
       disabled={disabled}
       style={styles.row}>

@@ -21,7 +21,8 @@ export function SwitchRow({ icon, title, subtitle, value, onChange, disabled }: 
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          // Switch passes its props straight to the native view, which does not read `aria-label`.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

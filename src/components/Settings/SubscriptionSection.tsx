@@ -1,4 +1,3 @@
-import { ActivityIndicator } from "react-native";
 import type { SubscriptionStatus } from "../../domain/entitlement/subscriptionStatus";
 import { formatDate } from "../../helpers/formatDate";
 import { useAppSelector } from "../../hooks/useAppStore";
@@ -6,7 +5,6 @@ import { useBilling } from "../../hooks/useBilling";
 import { useClockValue } from "../../hooks/useClockValue";
 import { useRootNavigation } from "../../hooks/useRootNavigation";
 import { selectSubscriptionStatus } from "../../store/purchase/purchaseSelectors";
-import { useTheme } from "../../theme/ThemeContext";
 import { ListGroup } from "../Common/ListGroup";
 import { ListRow } from "../Common/ListRow";
 import { Section } from "../Common/Section";
@@ -21,7 +19,6 @@ const STATUS_TEXTS: Record<SubscriptionStatus, { title: string; subtitle: string
 
 export function SubscriptionSection() {
   const navigation = useRootNavigation();
-  const { colors } = useTheme();
   const billing = useBilling();
   const status = useAppSelector(selectSubscriptionStatus);
   const expiresAt = useAppSelector(state => state.entitlement.expiresAt);
@@ -31,7 +28,6 @@ export function SubscriptionSection() {
       ? `Current period ends ${formatDate(expiresAt)}`
       : STATUS_TEXTS[status].subtitle,
   );
-  const spinner = <ActivityIndicator aria-label="In progress" color={colors.textSecondary} />;
   return (
     <Section title="Subscription">
       <ListGroup>
@@ -44,13 +40,13 @@ export function SubscriptionSection() {
         <ListRow
           icon="credit-card-outline"
           title="Manage subscription"
-          trailing={billing.runningTaskName === "manage" ? spinner : undefined}
+          isLoading={billing.runningTaskName === "manage"}
           onPress={billing.manage}
         />
         <ListRow
           icon="restore"
           title="Restore purchases"
-          trailing={billing.runningTaskName === "restore" ? spinner : undefined}
+          isLoading={billing.runningTaskName === "restore"}
           onPress={billing.restore}
         />
       </ListGroup>

@@ -32,11 +32,9 @@ export function TrailsTitle({ park, trailCount, cachedAt, isRefreshing, onRefres
         )}
       </View>
       {cachedAt && isRefreshing && (
-        <ActivityIndicator
-          aria-label="Refreshing trails"
-          color={colors.textSecondary}
-          style={styles.spinner}
-        />
+        <View accessible role="progressbar" aria-label="Refreshing trails" style={styles.spinner}>
+          <ActivityIndicator color={colors.textSecondary} />
+        </View>
       )}
       {cachedAt && !isRefreshing && (
         <IconButton icon="refresh" label="Refresh trails" variant="raised" onPress={onRefresh} />
@@ -48,5 +46,5 @@ export function TrailsTitle({ park, trailCount, cachedAt, isRefreshing, onRefres
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flex: 1, gap: spacing.xs },
-  spinner: { width: size.touchTarget, height: size.touchTarget },
+  spinner: { width: size.touchTarget, height: size.touchTarget, justifyContent: "center" },
 });
