@@ -52,6 +52,10 @@ describe("on a finished trail", () => {
     expect(screen.queryByRole("button", { name: "Start" })).toBeNull();
   });
 
+  it("still offers Change setup", () => {
+    expect(screen.getByRole("button", { name: "Change setup" })).toBeOnTheScreen();
+  });
+
   it("restarts the trail at 0 and keeps lifetime miles", async () => {
     await press("Hike it again");
 

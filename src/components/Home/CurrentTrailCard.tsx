@@ -22,12 +22,10 @@ export function CurrentTrailCard({ trail, distanceSec }: Props) {
   return (
     <Card>
       <TrailProgressSummary trail={trail} distanceSec={distanceSec} />
+      <Divider />
+      <SetupSummary />
       {distanceSec < getLengthSec(trail) ? (
-        <>
-          <Divider />
-          <SetupSummary />
-          <Button label="Start" icon="hiking" isLoading={isStarting} onPress={startHike} />
-        </>
+        <Button label="Start" icon="hiking" isLoading={isStarting} onPress={startHike} />
       ) : (
         <>
           <Button
