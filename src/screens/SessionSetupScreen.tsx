@@ -5,10 +5,10 @@ import { Button } from "../components/Common/Button";
 import { ListGroup } from "../components/Common/ListGroup";
 import { Screen } from "../components/Common/Screen";
 import { ScreenHeader } from "../components/Common/ScreenHeader";
+import { ChosenTrailRow } from "../components/Setup/ChosenTrailRow";
 import { DurationPicker, getCustomText } from "../components/Setup/DurationPicker";
 import { IntentionField } from "../components/Setup/IntentionField";
 import { SoundRow } from "../components/Setup/SoundRow";
-import { TrailRow } from "../components/Setup/TrailRow";
 import { ShieldToggleRow } from "../components/Shield/ShieldToggleRow";
 import { getIntentionError, parsePlannedMin } from "../domain/session/setupRules";
 import { useAppSelector } from "../hooks/useAppStore";
@@ -56,7 +56,7 @@ export function SessionSetupScreen({ route }: RootScreenProps<"SessionSetup">) {
         </AppText>
       )}
       <ListGroup>
-        <TrailRow showsErrors={showsErrors} />
+        <ChosenTrailRow showsErrors={showsErrors} />
         <SoundRow />
         <ShieldToggleRow />
       </ListGroup>

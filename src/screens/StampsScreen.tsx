@@ -1,12 +1,12 @@
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CatalogFailureNotice } from "../components/Catalog/CatalogFailureNotice";
 import { AppText } from "../components/Common/AppText";
 import { Card } from "../components/Common/Card";
 import { EmptyState } from "../components/Common/EmptyState";
 import { ProgressBar } from "../components/Common/ProgressBar";
 import { ScreenHeader } from "../components/Common/ScreenHeader";
 import { StampCell } from "../components/Journey/StampCell";
-import { CatalogFailureNotice } from "../components/Parks/CatalogFailureNotice";
 import { useAppSelector } from "../hooks/useAppStore";
 import { useParkList } from "../hooks/useParkList";
 import { useRootNavigation } from "../hooks/useRootNavigation";

@@ -4,8 +4,8 @@ import { formatCount } from "../../helpers/formatQuantity";
 import { formatDuration } from "../../helpers/formatTime";
 import { useLastDefined } from "../../hooks/useLastDefined";
 import type { ImportPreview } from "../../store/backup/backupThunks";
+import { ChangeList, type Change } from "../Common/ChangeList";
 import { ConfirmSheet } from "../Common/ConfirmSheet";
-import { ChangeList, type Change } from "../Journey/ChangeList";
 import { formatDistance } from "../Journey/formatJourney";
 
 interface Props {

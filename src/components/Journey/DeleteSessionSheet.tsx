@@ -4,8 +4,8 @@ import { useAppDispatch } from "../../hooks/useAppStore";
 import { useLastDefined } from "../../hooks/useLastDefined";
 import { sessionDeleted } from "../../store/history/historySlice";
 import type { Session } from "../../types/session";
+import { ChangeList } from "../Common/ChangeList";
 import { ConfirmSheet } from "../Common/ConfirmSheet";
-import { ChangeList } from "./ChangeList";
 import { describeLoss } from "./describeLoss";
 
 export interface Deletion {

@@ -1,7 +1,7 @@
 import type { HistoryDifference } from "../../domain/journey/compareHistories";
 import { formatCount } from "../../helpers/formatQuantity";
 import { formatDuration } from "../../helpers/formatTime";
-import type { Change } from "./ChangeList";
+import type { Change } from "../Common/ChangeList";
 import { formatDistance } from "./formatJourney";
 
 function describeStreakLoss(name: string, fromDayCount: number, toDayCount: number): Change[] {

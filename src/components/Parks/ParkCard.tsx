@@ -8,9 +8,9 @@ import type { Park } from "../../types/catalog";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
 import { Icon } from "../Common/Icon";
+import { SkeletonLines } from "../Common/SkeletonLines";
 import { Touchable } from "../Common/Touchable";
 import { ParkThumbnail } from "../Scene/ParkThumbnail";
-import { SkeletonLines } from "./SkeletonLines";
 
 interface Props {
   park: Park;

@@ -18,8 +18,8 @@ import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
 import { Icon } from "../Common/Icon";
 import { ProgressBar } from "../Common/ProgressBar";
+import { SkeletonLines } from "../Common/SkeletonLines";
 import { Touchable } from "../Common/Touchable";
-import { SkeletonLines } from "../Parks/SkeletonLines";
 import { RouteThumbnail } from "../Route/RouteThumbnail";
 
 interface Props {

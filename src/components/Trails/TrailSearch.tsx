@@ -8,7 +8,7 @@ import { spacing } from "../../theme/tokens";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
 import { EmptyState } from "../Common/EmptyState";
-import { SearchField } from "../Parks/SearchField";
+import { SearchField } from "../Common/SearchField";
 import { TrailList } from "./TrailList";
 
 interface Props {

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { useGoBack } from "../../hooks/useGoBack";
 import { spacing } from "../../theme/tokens";
 import type { CatalogFailure } from "../../types/catalog";
+import { CatalogFailureState } from "../Catalog/CatalogFailureState";
 import { EmptyState } from "../Common/EmptyState";
-import { CatalogFailureState } from "../Parks/CatalogFailureState";
 import { TrailRowSkeleton } from "./TrailRow";
 
 interface Props {

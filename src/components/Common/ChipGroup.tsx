@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme/tokens";
-import { Chip } from "../Common/Chip";
+import { Chip } from "./Chip";
 
 interface Props<Value> {
   label: string;

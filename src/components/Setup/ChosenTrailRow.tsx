@@ -9,7 +9,7 @@ import { FieldError } from "../Common/FieldError";
 import { ListRow } from "../Common/ListRow";
 import { ParkTile } from "../Common/ParkTile";
 
-export function TrailRow({ showsErrors }: { showsErrors: boolean }) {
+export function ChosenTrailRow({ showsErrors }: { showsErrors: boolean }) {
   const navigation = useRootNavigation();
   const walk = useAppSelector(selectPlannedWalk);
   const openParks = () => navigation.navigate("ParkPicker");

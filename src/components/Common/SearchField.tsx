@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme/tokens";
-import { IconButton } from "../Common/IconButton";
-import { TextField } from "../Common/TextField";
+import { IconButton } from "./IconButton";
+import { TextField } from "./TextField";
 
 interface Props {
   label: string;

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import type { Theme } from "../../theme/themes";
 import { radius, spacing } from "../../theme/tokens";
 import { useStyles } from "../../theme/useStyles";
-import { AppText } from "../Common/AppText";
-import { Icon, type IconName } from "../Common/Icon";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
 
 export interface Change {
   icon: IconName;
