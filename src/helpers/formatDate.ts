@@ -8,3 +8,9 @@ import { parseISO } from "date-fns/parseISO";
 export function formatDate(date: string, pattern = "MMM d, yyyy"): string {
   return format(parseISO(date), pattern);
 }
+
+/** Formats `date` with `pattern`, and appends the year if it is not that of `todayDate`. */
+export function formatDateInYear(date: string, todayDate: string, pattern: string): string {
+  const isSameYear = date.slice(0, 4) === todayDate.slice(0, 4);
+  return formatDate(date, isSameYear ? pattern : `${pattern}, yyyy`);
+}

@@ -8,6 +8,7 @@ import { CatalogRefreshControl } from "../components/Catalog/CatalogRefreshContr
 import { AppText } from "../components/Common/AppText";
 import { ChipGroup } from "../components/Common/ChipGroup";
 import { LargeTitle } from "../components/Common/LargeTitle";
+import { LoadingView } from "../components/Common/LoadingView";
 import { ScreenHeader } from "../components/Common/ScreenHeader";
 import { SearchField } from "../components/Common/SearchField";
 import { ParkCard, ParkCardSkeleton } from "../components/Parks/ParkCard";
@@ -111,11 +112,11 @@ export function ParksScreen() {
       );
     }
     return (
-      <View accessible role="progressbar" aria-label="Loading parks" style={styles.skeleton}>
+      <LoadingView label="Loading parks" style={styles.skeleton}>
         {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
           <ParkCardSkeleton key={index} width={cardWidth} />
         ))}
-      </View>
+      </LoadingView>
     );
   }
 

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { formatSecAsMiles } from "../components/Common/formatDistance";
 import { LargeTitle } from "../components/Common/LargeTitle";
 import { SceneHero } from "../components/Common/SceneHero";
 import { SceneScreen } from "../components/Common/SceneScreen";
@@ -8,9 +9,7 @@ import { IntentionMark } from "../components/Recap/IntentionMark";
 import { RecapActions } from "../components/Recap/RecapActions";
 import { RecapSummaryCard } from "../components/Recap/RecapSummaryCard";
 import { RewardList } from "../components/Recap/RewardList";
-import { convertSecToMiles } from "../domain/progress/distance";
 import type { Recap } from "../domain/progress/recap";
-import { formatMiles } from "../helpers/formatQuantity";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import { useAppDispatch, useAppSelector } from "../hooks/useAppStore";
 import { useLastDefined } from "../hooks/useLastDefined";
@@ -59,5 +58,5 @@ export function RecapScreen() {
 function formatTitle({ session, hasFinishedTrail }: Recap): string {
   if (session.state === "abandoned") return "The trail will wait";
   if (hasFinishedTrail) return "You made it";
-  return `${formatMiles(convertSecToMiles(session.creditedDistanceSec))} miles farther`;
+  return `${formatSecAsMiles(session.creditedDistanceSec)} miles farther`;
 }

@@ -6,7 +6,7 @@ import { useLastDefined } from "../../hooks/useLastDefined";
 import type { ImportPreview } from "../../store/backup/backupThunks";
 import { ChangeList, type Change } from "../Common/ChangeList";
 import { ConfirmSheet } from "../Common/ConfirmSheet";
-import { formatDistance } from "../Journey/formatJourney";
+import { formatDistance } from "../Common/formatDistance";
 
 interface Props {
   /** Null closes the sheet. */

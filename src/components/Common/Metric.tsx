@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatInteger } from "../../helpers/formatQuantity";
 import { spacing } from "../../theme/tokens";
 import { AppText } from "./AppText";
 
@@ -28,6 +29,11 @@ export function Metric({ value, unit, label }: Props) {
       </AppText>
     </View>
   );
+}
+
+export function DayCountMetric({ dayCount, label }: { dayCount: number; label: string }) {
+  const unit = dayCount === 1 ? "day" : "days";
+  return <Metric value={formatInteger(dayCount)} unit={unit} label={label} />;
 }
 
 export function MetricRow({ children }: { children: ReactNode }) {

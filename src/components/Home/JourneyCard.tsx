@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { convertSecToMiles } from "../../domain/progress/distance";
-import { formatCount, formatInteger, formatMiles } from "../../helpers/formatQuantity";
+import { formatCount, formatInteger } from "../../helpers/formatQuantity";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useRootNavigation } from "../../hooks/useRootNavigation";
 import { useTodayDate } from "../../hooks/useTodayDate";
@@ -8,8 +7,9 @@ import { selectHistorySummary, selectStreaks } from "../../store/history/history
 import { spacing } from "../../theme/tokens";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
+import { formatSecAsMiles } from "../Common/formatDistance";
 import { Icon } from "../Common/Icon";
-import { Metric, MetricRow } from "../Common/Metric";
+import { DayCountMetric, Metric, MetricRow } from "../Common/Metric";
 import { Touchable } from "../Common/Touchable";
 
 export function JourneyCard() {
@@ -18,7 +18,7 @@ export function JourneyCard() {
   const summary = useAppSelector(selectHistorySummary);
   const streakDayCount = useAppSelector(state => selectStreaks(state, todayDate).currentDayCount);
   const todayMin = (summary.focusedSecByDate.get(todayDate) ?? 0) / 60;
-  const lifetimeMiles = formatMiles(convertSecToMiles(summary.distanceSec));
+  const lifetimeMiles = formatSecAsMiles(summary.distanceSec);
   return (
     <Touchable
       aria-label={
@@ -35,11 +35,7 @@ export function JourneyCard() {
         </View>
         <MetricRow>
           <Metric value={formatInteger(todayMin)} unit="min" label="Today" />
-          <Metric
-            value={formatInteger(streakDayCount)}
-            unit={streakDayCount === 1 ? "day" : "days"}
-            label="Streak"
-          />
+          <DayCountMetric dayCount={streakDayCount} label="Streak" />
           <Metric value={lifetimeMiles} unit="mi" label="Lifetime" />
         </MetricRow>
       </Card>

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { convertSecToMiles, getLengthSec } from "../../domain/progress/distance";
+import { getLengthSec } from "../../domain/progress/distance";
 import { formatMiles, formatTrailPercent } from "../../helpers/formatQuantity";
 import { formatDuration } from "../../helpers/formatTime";
 import { spacing } from "../../theme/tokens";
 import type { TrailSnapshot } from "../../types/trail";
 import { AppText } from "../Common/AppText";
+import { formatSecAsMiles } from "../Common/formatDistance";
 import { ProgressBar } from "../Common/ProgressBar";
 import { SplitRow } from "../Common/SplitRow";
 
@@ -20,7 +21,7 @@ export function TrailProgressSummary({ trail, distanceSec }: Props) {
     <View accessible style={styles.container}>
       <SplitRow>
         <AppText variant="figure">
-          {formatMiles(convertSecToMiles(distanceSec))}
+          {formatSecAsMiles(distanceSec)}
           <AppText variant="label" color="textSecondary">
             {` of ${formatMiles(trail.lengthMiles)} mi`}
           </AppText>

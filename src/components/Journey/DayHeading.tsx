@@ -1,10 +1,10 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { addDays } from "../../domain/journey/calendarLayout";
+import { formatDateInYear } from "../../helpers/formatDate";
 import { formatDuration } from "../../helpers/formatTime";
 import { spacing } from "../../theme/tokens";
 import { CardTitle } from "./CardTitle";
-import { formatDateInYear } from "./formatJourney";
 
 interface Props {
   date: string;

@@ -1,13 +1,13 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useRef } from "react";
 import { ScrollView, StyleSheet, type ScrollViewInstance } from "react-native";
-import { convertSecToMiles } from "../../domain/progress/distance";
-import { formatInteger, formatMiles } from "../../helpers/formatQuantity";
+import { formatInteger } from "../../helpers/formatQuantity";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectHistorySummary } from "../../store/history/historySelectors";
 import { spacing } from "../../theme/tokens";
 import { Card } from "../Common/Card";
 import { Divider } from "../Common/Divider";
+import { formatSecAsMiles } from "../Common/formatDistance";
 import { Metric, MetricRow } from "../Common/Metric";
 import { JourneyEmptyState } from "./JourneyEmptyState";
 import { MilestonesCard } from "./MilestonesCard";
@@ -24,7 +24,7 @@ export function JourneyOverview({ todayDate }: { todayDate: string }) {
     <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
       <Card>
         <MetricRow>
-          <Metric value={formatMiles(convertSecToMiles(distanceSec))} unit="mi" label="Lifetime" />
+          <Metric value={formatSecAsMiles(distanceSec)} unit="mi" label="Lifetime" />
           <Metric value={formatInteger(focusedSec / 60)} unit="min" label="Focused" />
           <Metric value={formatInteger(completedCount)} label="Hikes" />
         </MetricRow>

@@ -7,7 +7,7 @@ import { restartTrail } from "../../store/history/historyThunks";
 import { selectWalkedTrails } from "../../store/journey/journeySelectors";
 import { trailSelected } from "../../store/lastSetup/lastSetupSlice";
 import { ConfirmSheet } from "../Common/ConfirmSheet";
-import { formatDistance } from "./formatJourney";
+import { formatDistance } from "../Common/formatDistance";
 import { JourneyEmptyState } from "./JourneyEmptyState";
 import { JourneyList } from "./JourneyList";
 import { WalkedTrailCard } from "./WalkedTrailCard";

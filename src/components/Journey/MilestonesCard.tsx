@@ -3,11 +3,16 @@ import { convertMilesToSec } from "../../domain/progress/distance";
 import { isUnlocked, MILESTONES } from "../../domain/progress/milestones";
 import { spacing } from "../../theme/tokens";
 import { Card } from "../Common/Card";
+import { formatDistance } from "../Common/formatDistance";
 import { MilestoneBadge } from "../Rewards/MilestoneBadge";
 import { CardTitle } from "./CardTitle";
-import { formatDistance, formatThreshold } from "./formatJourney";
 
 const BADGE_SIZE = 68;
+
+/** "1 mile", "26.2 miles" */
+function formatThreshold(thresholdMiles: number): string {
+  return `${thresholdMiles} ${thresholdMiles === 1 ? "mile" : "miles"}`;
+}
 
 export function MilestonesCard({ lifetimeDistanceSec }: { lifetimeDistanceSec: number }) {
   const nextMilestone = MILESTONES.find(milestone => !isUnlocked(milestone, lifetimeDistanceSec));
@@ -26,7 +31,7 @@ export function MilestonesCard({ lifetimeDistanceSec }: { lifetimeDistanceSec: n
               key={milestone.thresholdMiles}
               accessible
               role="img"
-              aria-label={`${formatThreshold(milestone)}, ${milestone.name}, ${state}`}
+              aria-label={`${formatThreshold(milestone.thresholdMiles)}, ${milestone.name}, ${state}`}
               style={styles.cell}>
               <MilestoneBadge
                 thresholdMiles={milestone.thresholdMiles}

@@ -7,8 +7,8 @@ import { useStyles } from "../../theme/useStyles";
 import type { Session } from "../../types/session";
 import type { TrailSnapshot } from "../../types/trail";
 import { AppText } from "../Common/AppText";
+import { formatDistance } from "../Common/formatDistance";
 import { ParkThumbnail } from "../Scene/ParkThumbnail";
-import { formatDistance } from "./formatJourney";
 import { IconCaption } from "./IconCaption";
 import { SwipeToDelete } from "./SwipeToDelete";
 

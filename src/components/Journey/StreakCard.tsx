@@ -4,7 +4,7 @@ import { selectHistorySummary, selectStreaks } from "../../store/history/history
 import { selectFirstDate } from "../../store/journey/journeySelectors";
 import { Card } from "../Common/Card";
 import { Divider } from "../Common/Divider";
-import { Metric, MetricRow } from "../Common/Metric";
+import { DayCountMetric, Metric, MetricRow } from "../Common/Metric";
 import { MonthCalendar } from "./MonthCalendar";
 
 export function StreakCard({ todayDate }: { todayDate: string }) {
@@ -23,9 +23,4 @@ export function StreakCard({ todayDate }: { todayDate: string }) {
       <MonthCalendar activeDates={focusedSecByDate} firstDate={firstDate} todayDate={todayDate} />
     </Card>
   );
-}
-
-function DayCountMetric({ dayCount, label }: { dayCount: number; label: string }) {
-  const unit = dayCount === 1 ? "day" : "days";
-  return <Metric value={formatInteger(dayCount)} unit={unit} label={label} />;
 }

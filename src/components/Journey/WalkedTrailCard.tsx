@@ -1,18 +1,18 @@
 import { StyleSheet, View } from "react-native";
 import type { WalkedTrail } from "../../domain/journey/walkedTrails";
 import { getProgressFraction, isFinished } from "../../domain/progress/attemptProgress";
-import { convertSecToMiles } from "../../domain/progress/distance";
-import { formatMiles, formatTrailPercent } from "../../helpers/formatQuantity";
+import { formatDateInYear } from "../../helpers/formatDate";
+import { formatTrailPercent } from "../../helpers/formatQuantity";
 import { size, spacing } from "../../theme/tokens";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
 import { Divider } from "../Common/Divider";
+import { formatTrailDistance } from "../Common/formatDistance";
 import { Icon, type IconName } from "../Common/Icon";
 import { ProgressBar } from "../Common/ProgressBar";
 import { SplitRow } from "../Common/SplitRow";
 import { Touchable } from "../Common/Touchable";
 import { RouteThumbnail } from "../Route/RouteThumbnail";
-import { formatDateInYear } from "./formatJourney";
 import { IconCaption } from "./IconCaption";
 
 interface Props extends WalkedTrail {
@@ -36,8 +36,7 @@ export function WalkedTrailCard(props: Props) {
   const { progress, finishDates, todayDate, onContinue, onRestart } = props;
   const { trail } = progress.attempt;
   const fraction = getProgressFraction(progress);
-  const walkedMiles = formatMiles(convertSecToMiles(progress.distanceSec));
-  const distance = `${walkedMiles} of ${formatMiles(trail.lengthMiles)} mi`;
+  const distance = formatTrailDistance(progress.distanceSec, trail.lengthMiles);
   const percent = `${formatTrailPercent(fraction)}%`;
   const finishes = describeFinishes(finishDates, todayDate);
   const label = [trail.name, trail.parkName, distance, percent, finishes].filter(Boolean);

@@ -2,7 +2,7 @@ import type { HistoryDifference } from "../../domain/journey/compareHistories";
 import { formatCount } from "../../helpers/formatQuantity";
 import { formatDuration } from "../../helpers/formatTime";
 import type { Change } from "../Common/ChangeList";
-import { formatDistance } from "./formatJourney";
+import { formatDistance } from "../Common/formatDistance";
 
 function describeStreakLoss(name: string, fromDayCount: number, toDayCount: number): Change[] {
   if (fromDayCount === toDayCount) return [];

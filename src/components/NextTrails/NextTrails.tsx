@@ -1,6 +1,5 @@
 import { shallowEqual } from "react-redux";
-import { convertSecToMiles, getLengthSec } from "../../domain/progress/distance";
-import { formatMiles } from "../../helpers/formatQuantity";
+import { getLengthSec } from "../../domain/progress/distance";
 import { formatDuration } from "../../helpers/formatTime";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { selectHistorySummary } from "../../store/history/historySelectors";
@@ -8,6 +7,7 @@ import { selectNextTrails } from "../../store/lastSetup/lastSetupSelectors";
 import { trailSelected } from "../../store/lastSetup/lastSetupSlice";
 import { size } from "../../theme/tokens";
 import type { TrailSnapshot } from "../../types/trail";
+import { formatDistance } from "../Common/formatDistance";
 import { ListGroup } from "../Common/ListGroup";
 import { ListRow } from "../Common/ListRow";
 import { Section } from "../Common/Section";
@@ -29,7 +29,7 @@ export function NextTrails({ finishedTrail, onSelected }: Props) {
     const lengthSec = getLengthSec(trail);
     const distanceSec = progressByTrailId.get(trail.id)?.distanceSec ?? 0;
     const remainingSec = lengthSec - distanceSec;
-    const miles = `${formatMiles(convertSecToMiles(remainingSec))} mi`;
+    const miles = formatDistance(remainingSec);
     const extent =
       distanceSec > 0 ? `${miles} to go` : `${miles} · ${formatDuration(remainingSec)}`;
     return (

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { convertSecToMiles } from "../../domain/progress/distance";
 import { NAVIGATION_DISCLAIMER } from "../../helpers/disclaimer";
-import { formatMiles } from "../../helpers/formatQuantity";
 import { size, spacing } from "../../theme/tokens";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
 import { Divider } from "../Common/Divider";
+import { formatSecAsMiles } from "../Common/formatDistance";
 import { Icon } from "../Common/Icon";
 import { ListRow } from "../Common/ListRow";
 import { MilestoneBadge } from "../Rewards/MilestoneBadge";
@@ -36,7 +35,7 @@ export function FocusCard({ isCurrent }: Props) {
         <View style={styles.row}>
           <Figure value={String(EXAMPLE_MIN)} label="minutes of focus" />
           <Icon name="arrow-right" color="accentText" size={size.iconLg} />
-          <Figure value={formatMiles(convertSecToMiles(EXAMPLE_MIN * 60))} label="miles of trail" />
+          <Figure value={formatSecAsMiles(EXAMPLE_MIN * 60)} label="miles of trail" />
         </View>
         <Divider />
         <AppText color="textSecondary" align="center">

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { isUnderway } from "../../domain/progress/attemptProgress";
-import { convertSecToMiles } from "../../domain/progress/distance";
-import { formatMiles } from "../../helpers/formatQuantity";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectSetupProgress } from "../../store/lastSetup/lastSetupSelectors";
 import { selectSubscriptionStatus } from "../../store/purchase/purchaseSelectors";
 import type { RootState } from "../../store/storeTypes";
 import { spacing } from "../../theme/tokens";
 import { AppText } from "../Common/AppText";
+import { formatSecAsMiles } from "../Common/formatDistance";
 import { Icon } from "../Common/Icon";
 
 const BENEFITS = ["Unlimited focus hikes", "Every trail in every national park"];
@@ -19,7 +18,7 @@ function selectPitch(state: RootState): string {
   if (status === "freeHikeAvailable") return "Your first hike is free. Subscribe for the rest.";
   const progress = selectSetupProgress(state);
   if (!progress || !isUnderway(progress)) return "You've walked your free hike.";
-  const miles = formatMiles(convertSecToMiles(progress.distanceSec));
+  const miles = formatSecAsMiles(progress.distanceSec);
   return `You are ${miles} miles along ${progress.attempt.trail.name}.`;
 }
 

@@ -6,6 +6,7 @@ import { useStyles } from "../../theme/useStyles";
 import type { Plan } from "../../types/billing";
 import { AppText } from "../Common/AppText";
 import { Icon } from "../Common/Icon";
+import { SkeletonLines } from "../Common/SkeletonLines";
 import { SplitRow } from "../Common/SplitRow";
 import { Touchable } from "../Common/Touchable";
 
@@ -53,11 +54,8 @@ export function PlanCardSkeleton() {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.card}>
-      <View style={[styles.skeletonShape, styles.skeletonRadio]} />
-      <View style={[styles.texts, styles.skeletonLines]}>
-        <View style={[styles.skeletonShape, styles.skeletonName]} />
-        <View style={[styles.skeletonShape, styles.skeletonDetail]} />
-      </View>
+      <View style={styles.radioSkeleton} />
+      <SkeletonLines />
     </View>
   );
 }
@@ -80,9 +78,10 @@ const createStyles = ({ colors }: Theme) =>
     },
     selectedCard: { borderColor: colors.accent },
     texts: { flex: 1 },
-    skeletonLines: { gap: spacing.sm },
-    skeletonShape: { borderRadius: radius.full, backgroundColor: colors.surfaceRaised },
-    skeletonRadio: { width: size.iconLg, height: size.iconLg },
-    skeletonName: { width: "30%", height: spacing.md },
-    skeletonDetail: { width: "65%", height: spacing.md },
+    radioSkeleton: {
+      width: size.iconLg,
+      height: size.iconLg,
+      borderRadius: radius.full,
+      backgroundColor: colors.surfaceRaised,
+    },
   });

@@ -5,6 +5,7 @@ import { spacing } from "../../theme/tokens";
 import type { Plan } from "../../types/billing";
 import { Card } from "../Common/Card";
 import { ListRow } from "../Common/ListRow";
+import { LoadingView } from "../Common/LoadingView";
 import { Illustration, type IllustrationName } from "../Illustration/Illustration";
 import { PlanCard, PlanCardSkeleton } from "./PlanCard";
 
@@ -20,10 +21,10 @@ interface Props {
 export function PlanList({ plans, selectedPlan, disabled, onSelect }: Props) {
   if (plans === "loading") {
     return (
-      <View accessible role="progressbar" aria-label="Loading plans" style={styles.list}>
+      <LoadingView label="Loading plans" style={styles.list}>
         <PlanCardSkeleton />
         <PlanCardSkeleton />
-      </View>
+      </LoadingView>
     );
   }
   if (plans === "unreachable") {

@@ -3,13 +3,13 @@ import {
   getProgressFraction,
   getRemainingDistanceSec,
 } from "../../domain/progress/attemptProgress";
-import { convertSecToMiles } from "../../domain/progress/distance";
 import type { Recap } from "../../domain/progress/recap";
-import { formatInteger, formatMiles, formatTrailPercent } from "../../helpers/formatQuantity";
+import { formatInteger, formatTrailPercent } from "../../helpers/formatQuantity";
 import { spacing } from "../../theme/tokens";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
 import { Divider } from "../Common/Divider";
+import { formatSecAsMiles, formatTrailDistance } from "../Common/formatDistance";
 import { Metric, MetricRow } from "../Common/Metric";
 import { ProgressBar } from "../Common/ProgressBar";
 import { SplitRow } from "../Common/SplitRow";
@@ -18,12 +18,12 @@ export function RecapSummaryCard({ recap }: { recap: Recap }) {
   const { session, progress } = recap;
   const { trail } = progress.attempt;
   const fraction = getProgressFraction(progress);
-  const earnedMiles = convertSecToMiles(session.creditedDistanceSec);
+
   return (
     <Card>
       <MetricRow>
         <Metric value={String(Math.floor(session.focusedSec / 60))} unit="min" label="Focused" />
-        <Metric value={formatMiles(earnedMiles)} unit="mi" label="Earned" />
+        <Metric value={formatSecAsMiles(session.creditedDistanceSec)} unit="mi" label="Earned" />
         <Metric value={formatTrailPercent(fraction)} unit="%" label="Of the trail" />
       </MetricRow>
       <Divider />
@@ -33,7 +33,7 @@ export function RecapSummaryCard({ recap }: { recap: Recap }) {
             {trail.name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {`${formatMiles(convertSecToMiles(progress.distanceSec))} of ${formatMiles(trail.lengthMiles)} mi`}
+            {formatTrailDistance(progress.distanceSec, trail.lengthMiles)}
           </AppText>
         </SplitRow>
         <ProgressBar

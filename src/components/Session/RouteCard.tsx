@@ -1,15 +1,15 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { AttemptProgress } from "../../domain/progress/attemptProgress";
-import { convertSecToMiles } from "../../domain/progress/distance";
 import { getLiveFraction, getNextWaypoint, getWalkedSec } from "../../domain/progress/liveProgress";
 import { getFocusedSec, getPercentDone } from "../../domain/session/timer";
-import { formatMiles, formatTrailPercent } from "../../helpers/formatQuantity";
+import { formatTrailPercent } from "../../helpers/formatQuantity";
 import { formatDuration } from "../../helpers/formatTime";
 import { useSessionValue } from "../../hooks/useSessionValue";
 import { spacing } from "../../theme/tokens";
 import type { Session } from "../../types/session";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
+import { formatSecAsMiles } from "../Common/formatDistance";
 import { Metric, MetricRow } from "../Common/Metric";
 import { SplitRow } from "../Common/SplitRow";
 import { RouteMap } from "../Route/RouteMap";
@@ -53,9 +53,7 @@ export function RouteCard({ session, progress }: Props) {
         <Metric
           label="This hike"
           unit="mi"
-          value={renderLive(focusedSec =>
-            formatMiles(convertSecToMiles(getWalkedSec(progress, focusedSec))),
-          )}
+          value={renderLive(focusedSec => formatSecAsMiles(getWalkedSec(progress, focusedSec)))}
         />
         <Metric
           label="Of the trail"

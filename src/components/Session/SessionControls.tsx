@@ -1,10 +1,8 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { AttemptProgress } from "../../domain/progress/attemptProgress";
-import { convertSecToMiles } from "../../domain/progress/distance";
 import { getWalkedSec } from "../../domain/progress/liveProgress";
 import { getFocusedSec } from "../../domain/session/timer";
-import { formatMiles } from "../../helpers/formatQuantity";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useServices } from "../../hooks/useServices";
 import { selectSessionInProgress } from "../../store/activeSession/activeSessionSelectors";
@@ -17,6 +15,7 @@ import { spacing } from "../../theme/tokens";
 import type { Session } from "../../types/session";
 import { Button } from "../Common/Button";
 import { ConfirmSheet } from "../Common/ConfirmSheet";
+import { formatSecAsMiles } from "../Common/formatDistance";
 
 interface Props {
   session: Session;
@@ -54,7 +53,7 @@ export function SessionControls({ session, progress }: Props) {
         isOpen={isConfirming && isStillInProgress}
         isDestructive
         title="End this hike early?"
-        message={`The ${formatMiles(convertSecToMiles(walkedSec))} miles you've walked on this hike won't be added to the trail. Everything you earned before stays.`}
+        message={`The ${formatSecAsMiles(walkedSec)} miles you've walked on this hike won't be added to the trail. Everything you earned before stays.`}
         confirmLabel="End hike"
         cancelLabel="Keep going"
         onClose={() => setIsConfirming(false)}

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { convertSecToMiles } from "../../domain/progress/distance";
-import { formatMiles } from "../../helpers/formatQuantity";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { useRootNavigation } from "../../hooks/useRootNavigation";
 import { selectPlannedWalk } from "../../store/lastSetup/lastSetupSelectors";
 import { spacing } from "../../theme/tokens";
 import { FieldError } from "../Common/FieldError";
+import { formatDistance } from "../Common/formatDistance";
 import { ListRow } from "../Common/ListRow";
 import { ParkTile } from "../Common/ParkTile";
 
@@ -30,7 +29,7 @@ export function ChosenTrailRow({ showsErrors }: { showsErrors: boolean }) {
   const { trail, remainingDistanceSec, isRestart } = walk;
   const remaining = isRestart
     ? "Finished. This hike starts it again"
-    : `${formatMiles(convertSecToMiles(remainingDistanceSec))} mi to go`;
+    : `${formatDistance(remainingDistanceSec)} to go`;
   return (
     <ListRow
       leading={<ParkTile parkId={trail.parkId} />}

@@ -1,11 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { convertSecToMiles } from "../../domain/progress/distance";
 import {
   DURATION_ERROR,
   parsePlannedMin,
   PRESET_DURATIONS_MIN,
 } from "../../domain/session/setupRules";
-import { formatMiles } from "../../helpers/formatQuantity";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useServices } from "../../hooks/useServices";
 import { selectPlannedWalk } from "../../store/lastSetup/lastSetupSelectors";
@@ -14,6 +12,7 @@ import { spacing } from "../../theme/tokens";
 import { MAX_PLANNED_MIN, MIN_PLANNED_MIN } from "../../types/session";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
+import { formatDistance } from "../Common/formatDistance";
 import { Section } from "../Common/Section";
 import { SplitRow } from "../Common/SplitRow";
 import { TextField } from "../Common/TextField";
@@ -32,7 +31,7 @@ export function DurationPicker({ customText, onCustomTextChange, showsErrors }: 
   const { haptics } = useServices();
   const plannedMin = useAppSelector(state => state.lastSetup.plannedMin);
   const remainingDistanceSec = useAppSelector(selectPlannedWalk)?.remainingDistanceSec ?? Infinity;
-  const walkedMiles = convertSecToMiles(Math.min(plannedMin * 60, remainingDistanceSec));
+  const walkedSec = Math.min(plannedMin * 60, remainingDistanceSec);
   const isValid = customText === null || parsePlannedMin(customText) !== null;
   // A single digit is not flagged until Start, since it can be the start of a valid number.
   const hasError = !isValid && (showsErrors || customText.length > 1);
@@ -61,7 +60,7 @@ export function DurationPicker({ customText, onCustomTextChange, showsErrors }: 
           </AppText>
           {isValid && (
             <AppText variant="bodyStrong" color="accentText">
-              {`walks ${formatMiles(walkedMiles)} mi`}
+              {`walks ${formatDistance(walkedSec)}`}
             </AppText>
           )}
         </SplitRow>

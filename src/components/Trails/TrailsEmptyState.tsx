@@ -1,9 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useGoBack } from "../../hooks/useGoBack";
 import { spacing } from "../../theme/tokens";
 import type { CatalogFailure } from "../../types/catalog";
 import { CatalogFailureState } from "../Catalog/CatalogFailureState";
 import { EmptyState } from "../Common/EmptyState";
+import { LoadingView } from "../Common/LoadingView";
 import { TrailRowSkeleton } from "./TrailRow";
 
 interface Props {
@@ -17,11 +18,11 @@ const SKELETON_ROW_COUNT = 5;
 
 export function TrailsSkeleton() {
   return (
-    <View accessible role="progressbar" aria-label="Loading trails" style={styles.skeleton}>
+    <LoadingView label="Loading trails" style={styles.skeleton}>
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
         <TrailRowSkeleton key={index} />
       ))}
-    </View>
+    </LoadingView>
   );
 }
 

@@ -8,6 +8,7 @@ import type { Park } from "../../types/catalog";
 import { AppText } from "../Common/AppText";
 import { IconButton } from "../Common/IconButton";
 import { LargeTitle } from "../Common/LargeTitle";
+import { LoadingView } from "../Common/LoadingView";
 
 interface Props {
   park: Park;
@@ -32,9 +33,9 @@ export function TrailsTitle({ park, trailCount, cachedAt, isRefreshing, onRefres
         )}
       </View>
       {cachedAt && isRefreshing && (
-        <View accessible role="progressbar" aria-label="Refreshing trails" style={styles.spinner}>
+        <LoadingView label="Refreshing trails" style={styles.spinner}>
           <ActivityIndicator color={colors.textSecondary} />
-        </View>
+        </LoadingView>
       )}
       {cachedAt && !isRefreshing && (
         <IconButton icon="refresh" label="Refresh trails" variant="raised" onPress={onRefresh} />
