@@ -20,9 +20,9 @@ export function useSystemLinks() {
     openSettings: () =>
       openLink(
         () => system.openSettings(),
-        "Settings couldn't be opened. Open it from your Home Screen instead.",
+        "Settings couldn’t be opened. Open it from your Home Screen instead.",
       ),
     openUrl: (url: string) =>
-      openLink(() => system.openUrl(url), `The page couldn't be opened. You can read it at ${url}`),
+      openLink(() => system.openUrl(url), `The page couldn’t be opened. You can read it at ${url}`),
   };
 }

@@ -75,7 +75,7 @@ it("runs on after arrival, with the miles capped", async () => {
 
   await advanceTime(services, 20 * MINUTE_MS);
 
-  expect(screen.getByText("You've arrived")).toBeOnTheScreen();
+  expect(screen.getByText("You’ve arrived")).toBeOnTheScreen();
   expect(screen.getByText("0.50 mi")).toBeOnTheScreen();
 });
 
@@ -91,7 +91,7 @@ it("states the miles that ending early gives up", async () => {
 
   await press("End early");
 
-  expect(screen.getByText(/^The 0\.50 miles you've walked/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The 0\.50 miles you’ve walked/)).toBeOnTheScreen();
 });
 
 it("completes the hike if time runs out under the confirmation", async () => {
@@ -105,9 +105,9 @@ it("completes the hike if time runs out under the confirmation", async () => {
 });
 
 it.each([
-  /apps couldn't be shielded/,
-  /Lock Screen timer isn't available/,
-  /couldn't set an alert/,
+  /apps couldn’t be shielded/,
+  /Lock Screen timer isn’t available/,
+  /alert for the end couldn’t be set/,
 ])("reports a failed service with %s", async message => {
   await launchApp({ scenario: "session-services-failed" });
 

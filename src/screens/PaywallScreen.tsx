@@ -21,7 +21,7 @@ export function PaywallScreen({ route }: RootScreenProps<"Paywall">) {
     return (
       <PaywallStatus
         illustration="subscribed"
-        title="You're subscribed"
+        title="You’re subscribed"
         message="Every trail is open to you, for as many hikes as you like."
         // A start in flight cannot be cancelled, and must not surprise a user who has left.
         isCloseDisabled={isStarting}
@@ -43,7 +43,7 @@ export function PaywallScreen({ route }: RootScreenProps<"Paywall">) {
       <PaywallStatus
         illustration="pending"
         title="Waiting for approval"
-        message="Your purchase needs approval from a family organizer or your bank. Hikes unlock as soon as it's approved, and you don't have to wait here."
+        message="Your purchase needs approval from a family organizer or your bank. Hikes unlock as soon as it’s approved, and you don’t have to wait here."
         onClose={goBack}>
         <Button label="Done" onPress={goBack} />
         <Button variant="link" label="Back to plans" onPress={billing.clearOutcome} />

@@ -25,7 +25,7 @@ export function PrivacyScreen() {
       <TextCard
         icon="shield-check-outline"
         title="Shielded apps"
-        text="Your choice of apps stays under Apple's Screen Time controls. This app learns how many you chose, never which ones or how you use them."
+        text="Your choice of apps stays under Apple’s Screen Time controls. This app learns how many you chose, never which ones or how you use them."
       />
       <TextCard
         icon="compass-off-outline"

@@ -123,7 +123,7 @@ describe("online", () => {
 
     await press("Refresh trails");
 
-    expect(await screen.findByText(/Can't reach the park service/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Can’t reach the park service/)).toBeOnTheScreen();
     expect(screen.getByText("8 trails · Last updated Jan 8, 2027")).toBeOnTheScreen();
   });
 

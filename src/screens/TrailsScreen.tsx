@@ -29,17 +29,17 @@ const ORDER_OPTIONS: { value: TrailOrder; label: string }[] = [
   { value: "longest", label: "Longest" },
 ];
 /** The height of the artwork below the status bar, as a fraction of the window height. */
-const SCENE_HEIGHT_RATIO = 0.24;
+const SCENE_HEIGHT_FRACTION = 0.24;
 
 export function TrailsScreen({ route }: RootScreenProps<"Trails">) {
   const park = useAppSelector(state => selectPark(state, route.params.parkId));
-  // Home links to the park of a saved trail, which the catalog may lack. Parks loads the catalog.
+  // Stamps links to parks from history, which the catalog may lack. Parks loads the catalog.
   return park ? <ParkTrails key={park.id} park={park} /> : <ParksScreen />;
 }
 
 function ParkTrails({ park }: { park: Park }) {
   const insets = useSafeAreaInsets();
-  const sceneHeight = Math.round(useWindowDimensions().height * SCENE_HEIGHT_RATIO);
+  const sceneHeight = Math.round(useWindowDimensions().height * SCENE_HEIGHT_FRACTION);
   const { cache, listings, request, refresh } = useParkTrails(park.id);
   const plannedMin = useAppSelector(state => state.lastSetup.plannedMin);
   const [order, setOrder] = useState<TrailOrder>("suggested");

@@ -3,9 +3,11 @@ import { darkTheme, lightTheme } from "./themes";
 
 const AA_TEXT_RATIO = 4.5;
 const TEXT_ROLES = ["text", "textSecondary", "accentText", "reward", "danger"];
-const GROUND_ROLES = ["background", "surface", "surfaceRaised"];
+const BACKGROUND_ROLES = ["background", "surface", "surfaceRaised"];
 const ROLE_PAIRS = [
-  ...TEXT_ROLES.flatMap(textRole => GROUND_ROLES.map(groundRole => [textRole, groundRole])),
+  ...TEXT_ROLES.flatMap(textRole =>
+    BACKGROUND_ROLES.map(backgroundRole => [textRole, backgroundRole]),
+  ),
   ["text", "surfaceSelected"],
   ["onAccent", "accent"],
   ["onDanger", "danger"],
@@ -16,8 +18,8 @@ describe.each([
   ["dark", darkTheme],
   ["light", lightTheme],
 ])("%s theme", (_name, { colors }) => {
-  it.each(ROLE_PAIRS)("has AA contrast for %s on %s", (textRole, groundRole) => {
-    expect(getContrastRatio(colors[textRole], colors[groundRole])).toBeGreaterThanOrEqual(
+  it.each(ROLE_PAIRS)("has AA contrast for %s on %s", (textRole, backgroundRole) => {
+    expect(getContrastRatio(colors[textRole], colors[backgroundRole])).toBeGreaterThanOrEqual(
       AA_TEXT_RATIO,
     );
   });

@@ -9,10 +9,10 @@ interface Props {
 }
 
 const CAUSES: Record<CatalogFailure, string> = {
-  offline: "You're offline.",
+  offline: "You’re offline.",
   rateLimited: "The park service is busy.",
   refused: "The park service refused the update.",
-  unavailable: "Can't reach the park service.",
+  unavailable: "Can’t reach the park service.",
 };
 
 /** Sits above a list that is still usable after a failed request. */

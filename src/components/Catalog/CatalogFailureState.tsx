@@ -18,8 +18,8 @@ const SERVICE_FAILURE_TEXTS = {
     message: "The National Park Service refused the request. Try again later, or update the app.",
   },
   unavailable: {
-    title: "Can't reach the park service",
-    message: "The National Park Service isn't answering. Check your connection, or try again soon.",
+    title: "Can’t reach the park service",
+    message: "The National Park Service isn’t answering. Check your connection, or try again soon.",
   },
 };
 

@@ -1,10 +1,11 @@
+import { StyleSheet } from "react-native";
 import { AppText } from "../Common/AppText";
 import { SplitRow } from "../Common/SplitRow";
 
 export function CardTitle({ title, detail }: { title: string; detail: string }) {
   return (
     <SplitRow>
-      <AppText variant="bodyStrong" role="heading">
+      <AppText variant="bodyStrong" role="heading" style={styles.title}>
         {title}
       </AppText>
       <AppText variant="caption" color="textSecondary">
@@ -13,3 +14,7 @@ export function CardTitle({ title, detail }: { title: string; detail: string }) 
     </SplitRow>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+});

@@ -33,7 +33,7 @@ export function ParksEmptyState({ filter, query, onShowAll }: Props) {
     <EmptyState
       illustration="no-history"
       title="No trail in progress"
-      message="Parks appear here while you're partway along one of their trails."
+      message="Parks appear here while you’re partway along one of their trails."
       action={action}
     />
   );

@@ -9,7 +9,7 @@ const NOTICES: Partial<Record<BillingOutcome, ComponentProps<typeof Notice>>> = 
   cancelled: { icon: "information-outline", message: "Purchase cancelled. Nothing was charged." },
   failed: {
     ...ERROR,
-    message: "The purchase didn't go through. Check your connection and payment method.",
+    message: "The purchase didn’t go through. Check your connection and payment method.",
   },
   restored: { icon: "check-circle-outline", message: "Your subscription is restored." },
   nothingToRestore: {
@@ -18,11 +18,11 @@ const NOTICES: Partial<Record<BillingOutcome, ComponentProps<typeof Notice>>> = 
   },
   restoreFailed: {
     ...ERROR,
-    message: "The App Store couldn't be reached. Check your connection and restore again.",
+    message: "The App Store couldn’t be reached. Check your connection and restore again.",
   },
   manageFailed: {
     ...ERROR,
-    message: "Your subscriptions couldn't be opened. Find them in Settings, under your name.",
+    message: "Your subscriptions couldn’t be opened. Find them in Settings, under your name.",
   },
 };
 

@@ -17,7 +17,7 @@ function selectPitch(state: RootState): string {
   if (status === "lapsed") return "Your subscription has ended. Your miles stay.";
   if (status === "freeHikeAvailable") return "Your first hike is free. Subscribe for the rest.";
   const progress = selectSetupProgress(state);
-  if (!progress || !isUnderway(progress)) return "You've walked your free hike.";
+  if (!progress || !isUnderway(progress)) return "You’ve walked your free hike.";
   const miles = formatSecAsMiles(progress.distanceSec);
   return `You are ${miles} miles along ${progress.attempt.trail.name}.`;
 }

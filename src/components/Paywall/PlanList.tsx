@@ -28,7 +28,7 @@ export function PlanList({ plans, selectedPlan, disabled, onSelect }: Props) {
     );
   }
   if (plans === "unreachable") {
-    const message = "The App Store couldn't be reached. Check your connection.";
+    const message = "The App Store couldn’t be reached. Check your connection.";
     return <PlansUnavailable illustration="offline" message={message} />;
   }
   if (plans.length === 0) {
@@ -56,7 +56,7 @@ function PlansUnavailable(props: { illustration: IllustrationName; message: stri
     <Card style={styles.unavailableCard}>
       <ListRow
         leading={<Illustration name={props.illustration} size={ILLUSTRATION_SIZE} />}
-        title="Plans aren't available"
+        title="Plans aren’t available"
         subtitle={props.message}
       />
     </Card>

@@ -12,7 +12,7 @@ const OPACITY_STEP = 0.02;
 const MIN_FADE_HEIGHT = 20;
 const FADE_HEIGHT_PER_OPACITY = 44;
 
-function selectLighter(first: HexColor, second: HexColor): HexColor {
+function getLighterColor(first: HexColor, second: HexColor): HexColor {
   return getWhiteContrast(first) < getWhiteContrast(second) ? first : second;
 }
 
@@ -26,10 +26,11 @@ function getLightestColor(layers: readonly Layer[], topY: number, bottomY: numbe
     const rowColor = spans
       .filter(span => span.top <= y && span.bottom > y - SAMPLE_SPACING)
       .reduce<HexColor>(
-        (color, span) => selectLighter(color, compositeColors(color, getPaintColor(span.paint, y))),
+        (color, span) =>
+          getLighterColor(color, compositeColors(color, getPaintColor(span.paint, y))),
         "#000000",
       );
-    lightest = selectLighter(lightest, rowColor);
+    lightest = getLighterColor(lightest, rowColor);
   }
   return lightest;
 }

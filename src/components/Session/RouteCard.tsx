@@ -77,8 +77,8 @@ function LiveRouteMap({ session, progress }: Props) {
 
 function formatNextWaypoint(progress: AttemptProgress, focusedSec: number): string {
   const waypoint = getNextWaypoint(progress, focusedSec);
-  if (!waypoint) return "You've arrived";
-  const name = waypoint.mileNumber === null ? "Trail's end" : `Mile ${waypoint.mileNumber}`;
+  if (!waypoint) return "You’ve arrived";
+  const name = waypoint.mileNumber === null ? "Trail’s end" : `Mile ${waypoint.mileNumber}`;
   return `${name} in ${formatDuration(waypoint.remainingSec)}`;
 }
 

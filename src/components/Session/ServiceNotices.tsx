@@ -8,14 +8,14 @@ import type { RootState } from "../../store/storeTypes";
 import { Notice } from "../Common/Notice";
 
 const SHIELD_MESSAGES: Partial<Record<ShieldAvailability, string>> = {
-  revoked: "Screen Time access was turned off, so apps aren't shielded.",
+  revoked: "Screen Time access was turned off, so apps aren’t shielded.",
   noSelection: "No apps are chosen, so nothing is shielded on this hike.",
   tooMany: `iOS shields ${MAX_SHIELD_ITEM_COUNT} apps at most, so nothing is shielded on this hike.`,
 };
 
 function selectShieldMessage(state: RootState): string | undefined {
   if (!state.lastSetup.shieldOn) return undefined;
-  if (state.status.hasFailed.shield) return "Your apps couldn't be shielded.";
+  if (state.status.hasFailed.shield) return "Your apps couldn’t be shielded.";
   return SHIELD_MESSAGES[selectShieldAvailability(state)];
 }
 
@@ -30,14 +30,14 @@ export function ServiceNotices() {
         <Notice
           tone="warning"
           icon="cellphone-lock"
-          message="The Lock Screen timer isn't available."
+          message="The Lock Screen timer isn’t available."
         />
       )}
       {hasFailed.notifier && (
         <Notice
           tone="warning"
           icon="bell-off-outline"
-          message="We couldn't set an alert for the end."
+          message="The alert for the end couldn’t be set."
         />
       )}
     </>

@@ -53,7 +53,7 @@ export function SessionControls({ session, progress }: Props) {
         isOpen={isConfirming && isStillInProgress}
         isDestructive
         title="End this hike early?"
-        message={`The ${formatSecAsMiles(walkedSec)} miles you've walked on this hike won't be added to the trail. Everything you earned before stays.`}
+        message={`The ${formatSecAsMiles(walkedSec)} miles you’ve walked on this hike won’t be added to the trail. Everything you earned before stays.`}
         confirmLabel="End hike"
         cancelLabel="Keep going"
         onClose={() => setIsConfirming(false)}

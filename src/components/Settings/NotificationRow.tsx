@@ -13,7 +13,7 @@ const STATUS_TEXTS: Record<NotificationPermission, string> = {
   denied: "Off. Open Settings to get an alert when a hike ends.",
   notDetermined: "Tap to get an alert when a hike ends.",
 };
-const REQUEST_ERROR_MESSAGE = "Notifications couldn't be turned on. Please try again.";
+const REQUEST_ERROR_MESSAGE = "Notifications couldn’t be turned on. Try again.";
 
 export function NotificationRow() {
   const dispatch = useAppDispatch();

@@ -48,7 +48,7 @@ export function ResetSection() {
         isOpen={isOpen}
         isDestructive
         title="Reset all progress?"
-        message={`This erases ${formatCount(sessionCount, "hike")}, all miles, badges and stamps, and your last intention and trail. It can't be undone. Your settings, subscription and downloaded parks stay, and a used free hike stays used.`}
+        message={`This erases ${formatCount(sessionCount, "hike")}, all miles, badges and stamps, and your last intention and trail. It can’t be undone. Your settings, subscription and downloaded parks stay, and a used free hike stays used.`}
         confirmLabel="Reset progress"
         isConfirmDisabled={typedText.trim().toUpperCase() !== CONFIRMATION_WORD}
         onClose={() => setIsOpen(false)}

@@ -10,8 +10,8 @@ import { describeShield } from "./describeShield";
 
 const ERROR_MESSAGES: Partial<Record<ShieldSetupResult, string>> = {
   authorizationFailed:
-    "Screen Time couldn't be set up. Check that this iPhone is online, has a passcode and is signed in to iCloud, then try again.",
-  pickerFailed: "The list of apps couldn't be opened. Please try again.",
+    "Screen Time couldn’t be set up. Check that this iPhone is online, has a passcode and is signed in to iCloud, then try again.",
+  pickerFailed: "The list of apps couldn’t be opened. Try again.",
 };
 
 /** The state, wording and actions of shielding, for Onboarding, Setup and Settings. */
