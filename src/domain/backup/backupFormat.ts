@@ -9,7 +9,7 @@ export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MB = 50;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1_000_000;
 
-export const backupSchema = z.extend(historySchema, { exportedAt: instantSchema });
+export const backupSchema = z.compile(z.extend(historySchema, { exportedAt: instantSchema }));
 
 export interface Backup {
   exportedAt: string;

@@ -1,5 +1,5 @@
 import { groupBy } from "../catalog/groupBy";
-import { isFinished, type AttemptProgress } from "../progress/attemptProgress";
+import { compareLatestFirst, isFinished, type AttemptProgress } from "../progress/attemptProgress";
 import type { HistorySummary } from "../progress/summarizeHistory";
 
 export interface WalkedTrail {
@@ -18,8 +18,7 @@ export function listWalkedTrails(summary: HistorySummary): WalkedTrail[] {
   return [...summary.progressByTrailId.values()]
     .sort(
       (left, right) =>
-        Number(isFinished(left)) - Number(isFinished(right)) ||
-        Date.parse(right.updatedAt) - Date.parse(left.updatedAt),
+        Number(isFinished(left)) - Number(isFinished(right)) || compareLatestFirst(left, right),
     )
     .map(progress => ({
       progress,

@@ -41,3 +41,9 @@ export function getRemainingDistanceSec(progress: AttemptProgress): number {
 export function getProgressFraction(progress: AttemptProgress): number {
   return progress.distanceSec / progress.lengthSec;
 }
+
+/** ISO 8601 instants in UTC sort as text, which is much faster than parsing them. */
+export function compareLatestFirst(left: AttemptProgress, right: AttemptProgress): number {
+  if (left.updatedAt === right.updatedAt) return 0;
+  return left.updatedAt > right.updatedAt ? -1 : 1;
+}

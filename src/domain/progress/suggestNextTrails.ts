@@ -1,5 +1,5 @@
 import type { TrailSnapshot } from "../../types/trail";
-import { isUnderway } from "./attemptProgress";
+import { compareLatestFirst, isUnderway } from "./attemptProgress";
 import { getLengthSec } from "./distance";
 import type { HistorySummary } from "./summarizeHistory";
 
@@ -22,7 +22,7 @@ export function suggestNextTrails(input: SuggestionInput): TrailSnapshot[] {
   const { finishedTrail, catalogTrails, summary, plannedMin } = input;
   const underwayTrails = [...summary.progressByTrailId.values()]
     .filter(isUnderway)
-    .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt))
+    .sort(compareLatestFirst)
     .map(progress => progress.attempt.trail);
 
   const preferredLengthSec = plannedMin * 60 * PREFERRED_SESSION_COUNT;

@@ -28,8 +28,9 @@ export function decodeSlice<Name extends StoredSliceName>(
     const envelope: { version?: unknown; state?: unknown } = JSON.parse(text);
     const version = versionSchema.parse(envelope.version);
     if (version > getCurrentVersion(migrations)) return { status: "newerVersion" };
-    const state = schema.parse(applyMigrations(migrations, version, envelope.state));
-    return { status: "valid", state };
+    const state = applyMigrations(migrations, version, envelope.state);
+    // Unlike `parse`, `validate` does not copy each record.
+    return z.validate(schema, state) ? { status: "valid", state } : { status: "corrupt", text };
   } catch {
     return { status: "corrupt", text };
   }

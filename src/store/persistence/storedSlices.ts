@@ -19,7 +19,7 @@ export const STORED_SLICE_NAMES = [
 export type StoredSliceName = (typeof STORED_SLICE_NAMES)[number];
 
 interface StoredFormat<State> {
-  schema: z.ZodMiniType<State>;
+  schema: z.ZodMiniType<State, State>;
   /** Oldest first. Append only: the index of a migration determines its version. */
   migrations: Migration[];
 }
