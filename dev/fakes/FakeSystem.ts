@@ -1,9 +1,10 @@
 import { createEmitter } from "../../src/helpers/createEmitter";
-import type { AppActivity, System } from "../../src/services/system/System";
+import type { AppActivity, AppAppearance, System } from "../../src/services/system/System";
 import { ObservableFake } from "./ObservableFake";
 
 interface FakeSystemState {
   activity: AppActivity;
+  appearance: AppAppearance;
   isReduceMotionEnabled: boolean;
   /** "app-settings:" stands for the Settings app. */
   openedUrl: string | null;
@@ -19,6 +20,7 @@ export class FakeSystem extends ObservableFake<FakeSystemState> implements Syste
   constructor() {
     super({
       activity: "active",
+      appearance: "system",
       isReduceMotionEnabled: false,
       openedUrl: null,
       isLaunchScreenVisible: true,
@@ -31,6 +33,10 @@ export class FakeSystem extends ObservableFake<FakeSystemState> implements Syste
 
   async isReduceMotionEnabled(): Promise<boolean> {
     return this.state.isReduceMotionEnabled;
+  }
+
+  setAppearance(appearance: AppAppearance): void {
+    this.setState({ appearance });
   }
 
   openSettings(): Promise<void> {

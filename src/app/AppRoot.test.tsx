@@ -45,7 +45,7 @@ describe("a failed write", () => {
 
     await press("Done");
 
-    expect(screen.getByText(/Your latest changes aren't saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/Your latest changes aren’t saved/)).toBeOnTheScreen();
     expect(screen.getByText("Hike complete")).toBeOnTheScreen();
   });
 
@@ -79,7 +79,7 @@ describe("a rendering error", () => {
   it("shows a recovery screen", async () => {
     await launchWithRenderError();
 
-    expect(screen.getByRole("heading", { name: "That screen didn't open" })).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "That screen didn’t open" })).toBeOnTheScreen();
   });
 
   it("returns to the session, which kept running", async () => {

@@ -70,6 +70,14 @@ it("shows the time to the next mile marker", async () => {
   expect(screen.getByText("Mile 1 in 14 min")).toBeOnTheScreen();
 });
 
+it("warms the light as the session goes on", async () => {
+  const services = await startHike();
+
+  await advanceTime(services, 20 * MINUTE_MS);
+
+  expect(screen.getByTestId("warm-light")).toHaveStyle({ opacity: 0.8 });
+});
+
 it("runs on after arrival, with the miles capped", async () => {
   const services = await startHike({ scenario: "trail-almost-finished" });
 

@@ -12,7 +12,7 @@ export function RenderErrorScreen({ onRetry, footer }: Props) {
     <Screen footer={footer}>
       <EmptyState
         illustration="recovery"
-        title="That screen didn't open"
+        title="That screen didn’t open"
         message="Your progress is safe, and a hike that was running keeps going."
         action={{ label: "Try again", onPress: onRetry }}
       />

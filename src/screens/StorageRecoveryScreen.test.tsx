@@ -5,14 +5,14 @@ const HISTORY_KEY = "persist:history";
 
 async function confirmContinuation() {
   await press("Continue");
-  await press("Continue with what's left");
+  await press("Continue with what’s left");
 }
 
 describe("unavailable storage", () => {
   it("names the data that did not load", async () => {
     await launchApp({ scenario: "storage-unavailable" });
 
-    expect(screen.getByText(/couldn't open your current hike, hike history/)).toBeOnTheScreen();
+    expect(screen.getByText(/couldn’t open your current hike, hike history/)).toBeOnTheScreen();
   });
 
   it("hides the launch screen", async () => {
@@ -80,7 +80,7 @@ describe("corrupt data", () => {
 
     await press("Save a copy");
 
-    expect(screen.getByText(/The copy wasn't saved/)).toBeOnTheScreen();
+    expect(screen.getByText(/The copy wasn’t saved/)).toBeOnTheScreen();
   });
 
   it("states how many hikes stay before it continues", async () => {
@@ -114,7 +114,7 @@ describe("corrupt data", () => {
 
     await confirmContinuation();
 
-    expect(screen.getByText(/That didn't finish, and nothing was lost/)).toBeOnTheScreen();
+    expect(screen.getByText(/That didn’t finish, and nothing was lost/)).toBeOnTheScreen();
   });
 
   it("continues on a second attempt once the storage has room", async () => {

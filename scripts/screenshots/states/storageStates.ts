@@ -33,7 +33,7 @@ export const storageStates: ScreenshotState[] = [
     scenario: "storage-corrupt-and-full",
     async prepare(page) {
       await press(page, "Continue");
-      await press(page, "Continue with what's left");
+      await press(page, "Continue with what’s left");
     },
   },
   { name: "storage-full", scenario: "storage-full" },

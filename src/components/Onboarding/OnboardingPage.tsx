@@ -44,8 +44,7 @@ export function OnboardingPage({ parkId, pose, overline, title, children }: Prop
               parkId={parkId}
               height={sceneHeight}
               overlayHeight={overlayHeight}
-              pose={pose}
-              progress={0}>
+              pose={pose}>
               <View onLayout={handleTitleLayout} style={[styles.title, { marginTop: insets.top }]}>
                 <LargeTitle isOnScene align="center" overline={overline} title={title} />
               </View>

@@ -15,12 +15,12 @@ const NOTICES = {
   copyFailed: {
     icon: "alert-circle-outline",
     tone: "error",
-    message: "The copy wasn't saved. Try again, or choose another place for it.",
+    message: "The copy wasn’t saved. Try again, or choose another place for it.",
   },
   setAsideFailed: {
     icon: "content-save-alert-outline",
     tone: "error",
-    message: "That didn't finish, and nothing was lost. Your iPhone may be out of space.",
+    message: "That didn’t finish, and nothing was lost. Your iPhone may be out of space.",
   },
 } as const;
 
@@ -75,9 +75,9 @@ export function CorruptDataActions({ corruptSlices, onSetAside }: Props) {
       </ButtonRow>
       <ConfirmSheet
         isOpen={isConfirmOpen}
-        title="Continue with what's left?"
-        message={`${effects} The damaged data stays on this iPhone, but the app won't use it.`}
-        confirmLabel="Continue with what's left"
+        title="Continue with what’s left?"
+        message={`${effects} The damaged data stays on this iPhone, but the app won’t use it.`}
+        confirmLabel="Continue with what’s left"
         onClose={() => setIsConfirmOpen(false)}
         onConfirm={() => void setAsideSlices()}
       />

@@ -35,7 +35,7 @@ export function RenderErrorActions({ onSessionClosed }: { onSessionClosed: () =>
         <Notice
           icon="alert-circle-outline"
           tone="error"
-          message="The backup wasn't saved. Try again, or choose another place for it."
+          message="The backup wasn’t saved. Try again, or choose another place for it."
         />
       )}
       <ButtonRow>
@@ -50,7 +50,7 @@ export function RenderErrorActions({ onSessionClosed }: { onSessionClosed: () =>
       <ConfirmSheet
         isOpen={isConfirmOpen}
         title="End this hike early?"
-        message="It will be in your history, but it won't add any miles."
+        message="It will be in your history, but it won’t add any miles."
         confirmLabel="End hike"
         isDestructive
         onClose={() => setIsConfirmOpen(false)}

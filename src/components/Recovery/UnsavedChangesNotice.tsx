@@ -18,7 +18,7 @@ export function UnsavedChangesNotice() {
       message={
         hasRetryFailed
           ? "Still not saved. Free up some space on your iPhone, then come back."
-          : "Your latest changes aren't saved. Your iPhone may be out of space."
+          : "Your latest changes aren’t saved. Your iPhone may be out of space."
       }
       action={{ label: "Save again", onPress: () => void retrySave() }}
     />

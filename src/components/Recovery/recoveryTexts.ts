@@ -11,8 +11,8 @@ const SLICE_LABELS: Record<UserSliceName, string> = {
 };
 
 const SET_ASIDE_EFFECTS: Record<Exclude<UserSliceName, "history">, string> = {
-  activeSession: "A hike that was underway won't count.",
-  lastSetup: "You'll choose your trail, intention and sound again.",
+  activeSession: "A hike that was underway won’t count.",
+  lastSetup: "You’ll choose your trail, intention and sound again.",
   entitlement: "Your subscription will be checked with the App Store again.",
   settings: "Your settings will go back to their defaults.",
 };
@@ -35,13 +35,13 @@ export function describeFailures(failures: ReadFailure[]): { title: string; mess
   const unavailableFailures = failures.filter(({ status }) => status === "unavailable");
   if (unavailableFailures.length > 0) {
     return {
-      title: "Your journey didn't load",
-      message: `Your iPhone couldn't open ${formatAffectedData(unavailableFailures)} just now. Nothing has been changed or deleted. If this keeps happening, restart your iPhone.`,
+      title: "Your journey didn’t load",
+      message: `Your iPhone couldn’t open ${formatAffectedData(unavailableFailures)} just now. Nothing has been changed or deleted. If this keeps happening, restart your iPhone.`,
     };
   }
   return {
     title: "Some saved data is damaged",
-    message: `The app couldn't read all of ${formatAffectedData(failures)}. Nothing has been changed or deleted. You can save a copy, then continue with what's left.`,
+    message: `The app couldn’t read all of ${formatAffectedData(failures)}. Nothing has been changed or deleted. You can save a copy, then continue with what’s left.`,
   };
 }
 

@@ -1,31 +1,30 @@
 import { memo, useMemo } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import Animated, { useAnimatedProps, type SharedValue } from "react-native-reanimated";
-import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, Path } from "react-native-svg";
 import { getMileMarkers } from "../../domain/route/mileMarkers";
 import { getPointAtFraction, layoutRoute, type RouteBox } from "../../domain/route/routeLayout";
 import { useTheme } from "../../theme/ThemeContext";
 import type { Theme } from "../../theme/themes";
-import { fontFamily, typography } from "../../theme/tokens";
+import { typography } from "../../theme/tokens";
 import { useStyles } from "../../theme/useStyles";
 import { HikerMarker } from "./HikerMarker";
+import { MileMarker } from "./MileMarker";
 import { getRouteStrokeProps } from "./routeStroke";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const MARKER_RADIUS = 8.5;
 /** The distance between centers at which a mile marker also clears the flag. */
 const MARKER_DISTANCE = 28;
 
 interface RouteDrawingProps extends RouteBox {
   encodedRoute: string;
   lengthMiles: number;
-  passedMileCount: number;
   progress: SharedValue<number>;
 }
 
 export const RouteDrawing = memo(function RouteDrawing(props: RouteDrawingProps) {
-  const { encodedRoute, lengthMiles, passedMileCount, progress, width, height, inset } = props;
+  const { encodedRoute, lengthMiles, progress, width, height, inset } = props;
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const layout = useMemo(
@@ -56,26 +55,8 @@ export const RouteDrawing = memo(function RouteDrawing(props: RouteDrawingProps)
           strokeDasharray={[length, 2 * length]}
           animatedProps={walkedProps}
         />
-        {getMileMarkers(layout, lengthMiles, MARKER_DISTANCE).map(({ mile, x, y }) => (
-          <G key={mile}>
-            <Circle
-              cx={x}
-              cy={y}
-              r={MARKER_RADIUS}
-              fill={colors.surface}
-              stroke={mile <= passedMileCount ? colors.progress : colors.textSecondary}
-              strokeWidth={1.5}
-            />
-            <SvgText
-              x={x}
-              y={y + 3.5}
-              textAnchor="middle"
-              fontFamily={fontFamily.semiBold}
-              fontSize={mile < 100 ? 10 : 8}
-              fill={colors.text}>
-              {mile}
-            </SvgText>
-          </G>
+        {getMileMarkers(layout, lengthMiles, MARKER_DISTANCE).map(marker => (
+          <MileMarker key={marker.mile} {...marker} lengthMiles={lengthMiles} progress={progress} />
         ))}
         <Circle
           cx={start.x}

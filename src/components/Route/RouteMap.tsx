@@ -18,7 +18,7 @@ interface RouteMapProps {
 
 /**
  * Fills its parent with a trail's route and the hiker's position. A change of `progress` goes
- * through a shared value, and re-renders the drawing only when it passes a whole mile.
+ * through a shared value, so it does not render the drawing.
  */
 export function RouteMap({ encodedRoute, lengthMiles, progress }: RouteMapProps) {
   const { isReduced } = useMotion();
@@ -43,7 +43,6 @@ export function RouteMap({ encodedRoute, lengthMiles, progress }: RouteMapProps)
         <RouteDrawing
           encodedRoute={encodedRoute}
           lengthMiles={lengthMiles}
-          passedMileCount={Math.floor(progress * lengthMiles)}
           progress={animatedProgress}
           width={frame.width}
           height={frame.height}

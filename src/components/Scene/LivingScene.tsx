@@ -12,13 +12,10 @@ import { BANK_SHAPE, drawTrail } from "./ground";
 import { ScrollingArtwork } from "./ScrollingArtwork";
 import { WALK_SPEED_PT_PER_SEC } from "./skeleton";
 import { TrailHiker } from "./TrailHiker";
-import { warmScene } from "./warmScene";
 
 const DEFAULT_OVERLAY_HEIGHT = 270;
 const CLOUD_SPEED_PT_PER_SEC = 1.6;
 const BANK_SPEED_PT_PER_SEC = 6;
-/** Each step redraws the backdrop, and is small enough not to be seen as a jump. */
-const WARMTH_STEP_COUNT = 20;
 const GROUND_COLOR = darkTheme.colors.background as HexColor;
 
 interface LivingSceneProps {
@@ -27,8 +24,6 @@ interface LivingSceneProps {
   /** The height, from the top, within which white text has AA contrast. */
   overlayHeight?: number;
   pose: HikerPose;
-  /** The elapsed fraction of the session, from 0 to 1. */
-  progress: number;
   children?: ReactNode;
 }
 
@@ -38,16 +33,14 @@ export function LivingScene({
   height,
   overlayHeight = DEFAULT_OVERLAY_HEIGHT,
   pose,
-  progress,
   children,
 }: LivingSceneProps) {
   const { width } = useWindowDimensions();
   const { canLoop } = useMotion();
   const scene = getScene(parkId);
-  const warmth = Math.round(progress * WARMTH_STEP_COUNT) / WARMTH_STEP_COUNT;
   const { viewBox, sky, land } = useMemo(
-    () => composeBackdrop(warmScene(scene, warmth), { width, height, overlayHeight }),
-    [scene, warmth, width, height, overlayHeight],
+    () => composeBackdrop(scene, { width, height, overlayHeight }),
+    [scene, width, height, overlayHeight],
   );
   const bank = useMemo(() => createLayer(GROUND_COLOR, scene.foreground, BANK_SHAPE), [scene]);
   const trail = useMemo(() => createLayer(GROUND_COLOR, drawTrail(scene)), [scene]);

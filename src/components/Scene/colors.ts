@@ -40,13 +40,6 @@ export function compositeColors(backdrop: HexColor, color: HexColor): HexColor {
   return mixColors(backdrop, removeOpacity(color), getOpacity(color));
 }
 
-/** Multiplies the red, green and blue channels by `gains`. */
-export function scaleChannels(color: HexColor, gains: readonly number[]): HexColor {
-  return formatColor(
-    parseColor(color).map((value, index) => Math.min(255, value * (gains[index] ?? 1))),
-  );
-}
-
 /** Returns the WCAG contrast ratio of white text on the opaque `color`. */
 export function getWhiteContrast(color: HexColor): number {
   const [red = 0, green = 0, blue = 0] = parseColor(color).map(value =>

@@ -3,7 +3,6 @@ import { containsPoint, getBounds } from "../../assets/scenes/kit/geometry";
 import { compositeColors, getOpacity, getPaintColor, getWhiteContrast } from "./colors";
 import { composeBackdrop } from "./composition";
 import { STAR_LAYER } from "./sky";
-import { warmScene } from "./warmScene";
 
 const COLUMN_COUNT = 25;
 const ROW_COUNT = 10;
@@ -58,8 +57,8 @@ describe.each([...getIllustratedParkIds(), "unknown"])("white text on the scene 
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
   });
 
-  it("has AA contrast in the top 270 pt at the end of a session", () => {
-    const scene = warmScene(getScene(parkId), 1);
+  it("has AA contrast in the top 270 pt of a session", () => {
+    const scene = getScene(parkId);
     const contrasts = [
       [375, 360],
       [393, 490],

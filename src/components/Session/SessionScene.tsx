@@ -9,12 +9,12 @@ import { spacing } from "../../theme/tokens";
 import type { Session } from "../../types/session";
 import { AppText } from "../Common/AppText";
 import { LivingScene } from "../Scene/LivingScene";
+import { WarmLight } from "../Scene/WarmLight";
 import { Countdown } from "./Countdown";
 import { SessionTopBar } from "./SessionTopBar";
 
 const ESTIMATED_OVERLAY_HEIGHT = 180;
 const MIN_LANDSCAPE_HEIGHT = 150;
-const LIGHT_STEP_PERCENT = 5;
 
 interface Props {
   session: Session;
@@ -53,19 +53,21 @@ function Landscape(props: Props & { height: number; overlayHeight: number }) {
     session,
     focusedSec => getLiveFraction(progress, focusedSec) === 1,
   );
-  const lightStep = useSessionValue(session, focusedSec =>
-    Math.floor(getPercentDone(session, focusedSec) / LIGHT_STEP_PERCENT),
-  );
   const movingPose = session.state === "paused" ? "standing" : "walking";
   return (
     <LivingScene
       parkId={progress.attempt.trail.parkId}
       height={height}
       overlayHeight={overlayHeight}
-      pose={hasArrived ? "resting" : movingPose}
-      progress={(lightStep * LIGHT_STEP_PERCENT) / 100}
-    />
+      pose={hasArrived ? "resting" : movingPose}>
+      <SessionLight session={session} top={overlayHeight} />
+    </LivingScene>
   );
+}
+
+function SessionLight({ session, top }: { session: Session; top: number }) {
+  const percentDone = useSessionValue(session, focusedSec => getPercentDone(session, focusedSec));
+  return <WarmLight warmth={percentDone / 100} top={top} />;
 }
 
 const styles = StyleSheet.create({

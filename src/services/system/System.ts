@@ -3,12 +3,15 @@ import type { Unsubscribe } from "../../types/unsubscribe";
 /** `inactive` is the moment at which the app resigns active, before it enters the background. */
 export type AppActivity = "active" | "inactive" | "background";
 
+export type AppAppearance = "system" | "light" | "dark";
+
 /** The app's life cycle and the iOS settings that it follows. */
 export interface System {
   getActivity(): AppActivity;
   subscribeToActivity(listener: (activity: AppActivity) => void): Unsubscribe;
   isReduceMotionEnabled(): Promise<boolean>;
   subscribeToReduceMotion(listener: (isEnabled: boolean) => void): Unsubscribe;
+  setAppearance(appearance: AppAppearance): void;
   /** Opens this app's page in the Settings app. */
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, AppState, Linking } from "react-native";
+import { AccessibilityInfo, Appearance, AppState, Linking } from "react-native";
 import BootSplash from "react-native-bootsplash";
 import { createDeviceSystem } from "./createDeviceSystem";
 
@@ -24,6 +24,17 @@ it("reports an app state change", () => {
   AppState.addEventListener.mock.lastCall[1]("background");
 
   expect(listener).toHaveBeenCalledWith("background");
+});
+
+it.each([
+  ["system", "auto"],
+  ["light", "light"],
+])("maps the appearance %s to the color scheme %s", (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+
+  system.setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });
 
 it("removes the app state subscription", () => {

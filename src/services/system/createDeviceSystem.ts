@@ -1,4 +1,4 @@
-import { AccessibilityInfo, AppState, Linking } from "react-native";
+import { AccessibilityInfo, Appearance, AppState, Linking } from "react-native";
 import BootSplash from "react-native-bootsplash";
 import type { AppActivity, System } from "./System";
 
@@ -21,6 +21,8 @@ export function createDeviceSystem(): System {
       const subscription = AccessibilityInfo.addEventListener("reduceMotionChanged", listener);
       return () => subscription.remove();
     },
+    setAppearance: appearance =>
+      Appearance.setColorScheme(appearance === "system" ? "auto" : appearance),
     openSettings: () => Linking.openSettings(),
     openUrl: url => Linking.openURL(url),
     hideLaunchScreen: () => BootSplash.hide({ fade: true }),

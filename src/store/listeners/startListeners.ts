@@ -3,6 +3,7 @@ import type { Unsubscribe } from "../../types/unsubscribe";
 import { startCatalogListener } from "../catalog/startCatalogListener";
 import { startSoundListener } from "../sound/startSoundListener";
 import type { AppStore } from "../storeTypes";
+import { startAppearanceListener } from "./startAppearanceListener";
 import { startDeadlineListener } from "./startDeadlineListener";
 import { startDeviceListener } from "./startDeviceListener";
 import { startKeepAwakeListener } from "./startKeepAwakeListener";
@@ -19,6 +20,7 @@ const LISTENER_STARTERS = [
   startNotificationListener,
   startSoundListener,
   startKeepAwakeListener,
+  startAppearanceListener,
   startCatalogListener,
 ];
 
