@@ -6,19 +6,22 @@ import {
   type AttemptProgress,
 } from "../progress/attemptProgress";
 import { summarizeHistory } from "../progress/summarizeHistory";
+import { restoreUnknownTrails } from "./unknownTrails";
 
 /**
- * Adds the records of `imported` whose ids `current` lacks. The sessions of `current` never
- * change. Returns `current` itself if there is nothing to add.
+ * Adds the records of `imported` whose ids `current` lacks. The sessions of `current` change only
+ * to regain an unknown trail. Returns `current` itself if there is nothing to add.
  */
 export function mergeHistory(current: History, imported: History): History {
-  const newAttempts = excludeById(imported.attempts, current.attempts);
-  const newSessions = excludeById(imported.sessions, current.sessions);
-  if (newAttempts.length === 0 && newSessions.length === 0) return current;
+  const base = restoreUnknownTrails(current, imported.attempts);
+  const addition = restoreUnknownTrails(imported, current.attempts);
+  const newAttempts = excludeById(addition.attempts, base.attempts);
+  const newSessions = excludeById(addition.sessions, base.sessions);
+  if (base === current && newAttempts.length === 0 && newSessions.length === 0) return current;
 
-  const attempts = [...current.attempts, ...newAttempts];
-  const cappedSessions = capCredits(newSessions, { attempts, sessions: current.sessions });
-  const sessions = mergeByStartTime(current.sessions, cappedSessions);
+  const attempts = [...base.attempts, ...newAttempts];
+  const cappedSessions = capCredits(newSessions, { attempts, sessions: base.sessions });
+  const sessions = mergeByStartTime(base.sessions, cappedSessions);
   return { attempts: resolveCurrentAttempts({ attempts, sessions }, current, imported), sessions };
 }
 

@@ -1,7 +1,7 @@
 import type { Park } from "../../types/catalog";
+import { groupBy } from "../groupBy";
 import { belongsToPark } from "./buildParks";
 import type { DescriptionRecord } from "./catalogRecords";
-import { groupBy } from "./groupBy";
 import { isHikeDescription, isHikeName } from "./hikeFilters";
 import { parseStatedLength } from "./parseStatedLength";
 import { isTrailLength } from "./trailLengthLimits";

@@ -1,8 +1,8 @@
 import type { Park, Trail } from "../../types/catalog";
+import { groupBy } from "../groupBy";
 import { buildDescribedHikes, type DescribedHike } from "./buildDescribedHikes";
 import { buildMappedTrails, type MappedTrail } from "./buildMappedTrails";
 import type { DescriptionRecord, TrailSegment } from "./catalogRecords";
-import { groupBy } from "./groupBy";
 import { getLooseTrailKey } from "./trailNames";
 
 /** A stated length below this fraction of the mapped length describes a section of the trail. */

@@ -1,5 +1,5 @@
 import type { Session } from "../../types/session";
-import { groupBy } from "../catalog/groupBy";
+import { groupBy } from "../groupBy";
 
 export type HistoryItem =
   | { type: "day"; key: string; date: string }

@@ -1,4 +1,4 @@
-import { groupBy } from "../catalog/groupBy";
+import { groupBy } from "../groupBy";
 import { compareLatestFirst, isFinished, type AttemptProgress } from "../progress/attemptProgress";
 import type { HistorySummary } from "../progress/summarizeHistory";
 

@@ -1,6 +1,6 @@
+import { repairHistory } from "../../domain/backup/repairHistory";
 import { trailAttemptSchema, type History } from "../../types/history";
 import { sessionSchema } from "../../types/session";
-import { repairHistory } from "./repairHistory";
 
 const STRING = String.raw`"[^"\\]*(?:\\.[^"\\]*)*"`;
 const PRIMITIVE = String.raw`(?:${STRING}|[\w.+-]+)`;

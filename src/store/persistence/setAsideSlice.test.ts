@@ -1,3 +1,4 @@
+import { readStoredSlice } from "../../../test/support/readStoredSlice";
 import { createTestServices, START_MS } from "../../../test/support/testServices";
 import { setAsideSlice } from "./setAsideSlice";
 
@@ -35,4 +36,16 @@ it("writes nothing when it is repeated", async () => {
   await setAsideSlice(services, "history");
 
   expect(services.storage.writes).toHaveLength(2);
+});
+
+it("restores a lost attempt from the copy of the active session", async () => {
+  const services = createTestServices({ scenario: "recap" });
+  const { items } = services.storage;
+  items.set(HISTORY_KEY, items.get(HISTORY_KEY).replace('"passNumber"', '"passNumbe'));
+
+  await setAsideSlice(services, "history");
+
+  expect(readStoredSlice(services, "history").attempts).toEqual([
+    readStoredSlice(services, "activeSession").attempt,
+  ]);
 });

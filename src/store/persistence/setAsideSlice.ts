@@ -1,3 +1,4 @@
+import { restoreUnknownTrails } from "../../domain/backup/unknownTrails";
 import type { AppServices } from "../../services/AppServices";
 import { readSlice } from "./readSlice";
 import { salvageHistory } from "./salvageHistory";
@@ -17,5 +18,11 @@ export async function setAsideSlice(
   const key = getStorageKey(sliceName);
   await storage.setItem(`${key}:corrupt:${clock.getNowMs()}`, result.text);
   if (sliceName !== "history") return storage.removeItem(key);
-  await storage.setItem(key, encodeSlice(sliceName, salvageHistory(result.text)));
+
+  // The active session holds a copy of its attempt, which the corrupt text may have lost.
+  const active = await readSlice(storage, "activeSession");
+  const activeAttempt = active.status === "valid" ? active.state.attempt : null;
+  const history = salvageHistory(result.text);
+  const restoredHistory = activeAttempt ? restoreUnknownTrails(history, [activeAttempt]) : history;
+  await storage.setItem(key, encodeSlice(sliceName, restoredHistory));
 }

@@ -1,9 +1,8 @@
-import { findHistoryDamage } from "../../domain/backup/historyDamage";
-import { groupBy } from "../../domain/catalog/groupBy";
-import { convertSecToMiles } from "../../domain/progress/distance";
 import type { History, TrailAttempt } from "../../types/history";
 import type { Session } from "../../types/session";
-import type { TrailSnapshot } from "../../types/trail";
+import { groupBy } from "../groupBy";
+import { findHistoryDamage } from "./historyDamage";
+import { createUnknownTrail } from "./unknownTrails";
 
 /**
  * Gives each session an attempt, and drops the records that a backup must not contain. A session
@@ -44,19 +43,5 @@ function rebuildAttempt(
     trail: otherPasses[0]?.trail ?? createUnknownTrail(attemptId, sessions),
     passNumber: otherPasses.filter(pass => pass.startedAt < startedAt).length + 1,
     startedAt,
-  };
-}
-
-/** The trail is longer than the distance of `sessions`, so that it earns no finish and no stamp. */
-function createUnknownTrail(attemptId: string, sessions: Session[]): TrailSnapshot {
-  const distanceSec = sessions.reduce((sum, session) => sum + session.creditedDistanceSec, 0);
-  return {
-    id: `unknown/${attemptId}`,
-    name: "Unknown trail",
-    parkId: "unknown",
-    parkName: "Unknown park",
-    parkFullName: "Unknown park",
-    lengthMiles: Math.floor(convertSecToMiles(distanceSec)) + 1,
-    encodedRoute: "",
   };
 }
