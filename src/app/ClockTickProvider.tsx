@@ -5,7 +5,6 @@ import { useAppSelector } from "../hooks/useAppStore";
 import { ClockTickContext } from "../hooks/useClockValue";
 import { useServices } from "../hooks/useServices";
 import type { CancelTimer } from "../services/clock/Clock";
-import { selectIsAppActive } from "../store/device/deviceSelectors";
 import type { RootState } from "../store/storeTypes";
 
 const TICK_MS = 1000;
@@ -16,15 +15,16 @@ function selectCountdownEndMs({ activeSession: { session, breakEndsAt } }: RootS
   return session ? getScheduledEndMs(session) : 0;
 }
 
-/** Emits a tick each second while the app is active. Ticks never enter the store. */
+/** Emits a tick each second unless the app is in the background. Ticks never enter the store. */
 export function ClockTickProvider({ children }: { children: ReactNode }) {
   const { clock } = useServices();
-  const isAppActive = useAppSelector(selectIsAppActive);
+  // An inactive app is still visible, for example under the notification prompt.
+  const isVisible = useAppSelector(state => state.device.activity !== "background");
   const countdownEndMs = useAppSelector(selectCountdownEndMs);
   const [ticks] = useState(createEmitter<void>);
 
   useEffect(() => {
-    if (!isAppActive) return;
+    if (!isVisible) return;
     let cancelTimer: CancelTimer;
     function emitTick(): void {
       const phaseMs = (((clock.getNowMs() - countdownEndMs) % TICK_MS) + TICK_MS) % TICK_MS;
@@ -33,7 +33,7 @@ export function ClockTickProvider({ children }: { children: ReactNode }) {
     }
     emitTick();
     return () => cancelTimer();
-  }, [clock, ticks, isAppActive, countdownEndMs]);
+  }, [clock, ticks, isVisible, countdownEndMs]);
 
   return <ClockTickContext value={ticks.subscribe}>{children}</ClockTickContext>;
 }

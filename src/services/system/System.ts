@@ -1,6 +1,6 @@
 import type { Unsubscribe } from "../../types/unsubscribe";
 
-/** `inactive` is the moment at which the app resigns active, before it enters the background. */
+/** The app is `inactive` under a system prompt or Control Center, and on its way to the background. */
 export type AppActivity = "active" | "inactive" | "background";
 
 export type AppAppearance = "system" | "light" | "dark";
