@@ -18,10 +18,14 @@ export function cacheEntitlement(entitlement: StoreEntitlement): AppThunk {
 }
 
 export function refreshEntitlement(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { billing }) => {
+  return async (dispatch, getState, { billing }) => {
+    const wasActive = getState().entitlement.active;
     // A rejection means that the entitlement is unknown, and the cached one then stands.
     const entitlement = await billing.getEntitlement().catch(() => null);
-    if (entitlement) dispatch(cacheEntitlement(entitlement));
+    if (!entitlement) return;
+    // A transaction update, such as an approved Ask to Buy request, can overtake the reply.
+    const isStale = !entitlement.active && !wasActive && getState().entitlement.active;
+    if (!isStale) dispatch(cacheEntitlement(entitlement));
   };
 }
 
