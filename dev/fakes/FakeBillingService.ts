@@ -1,10 +1,10 @@
+import { DAY_MS } from "../../src/domain/calendar/localDate";
 import { createEmitter } from "../../src/helpers/createEmitter";
 import type { BillingService } from "../../src/services/billing/BillingService";
 import type { Clock } from "../../src/services/clock/Clock";
 import type { Plan, PurchaseResult, StoreEntitlement } from "../../src/types/billing";
 import { ObservableFake } from "./ObservableFake";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PERIOD_DAYS = { month: 30, year: 365 };
 
 export const YEARLY_PRODUCT_ID = "focustimertrails.yearly";

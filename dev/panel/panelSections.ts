@@ -1,3 +1,4 @@
+import { DAY_MS } from "../../src/domain/calendar/localDate";
 import { formatCountdown } from "../../src/helpers/formatTime";
 import type { DevEnvironment } from "../DevEnvironment";
 import type { ObservableFake } from "../fakes/ObservableFake";
@@ -50,7 +51,7 @@ export function getPanelSections(environment: DevEnvironment): PanelSection[] {
         { label: "Skip 1 min", onPress: () => clock.skip(60_000) },
         { label: "Skip 5 min", onPress: () => clock.skip(5 * 60_000) },
         { label: "Skip 25 min", onPress: () => clock.skip(25 * 60_000) },
-        { label: "Skip 1 day", onPress: () => clock.skip(24 * 60 * 60_000) },
+        { label: "Skip 1 day", onPress: () => clock.skip(DAY_MS) },
         { label: "Relaunch", onPress: () => environment.relaunch() },
         {
           label: "In background",

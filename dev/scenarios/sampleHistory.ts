@@ -1,14 +1,10 @@
 import { DAY_MS } from "../../src/domain/calendar/localDate";
-import { getLengthSec } from "../../src/domain/progress/distance";
-import {
-  applyAbandonment,
-  applyCompletion,
-  createRunningSession,
-} from "../../src/domain/session/transitions";
+import { createRunningSession } from "../../src/domain/session/transitions";
 import type { Clock } from "../../src/services/clock/Clock";
 import type { History, TrailAttempt } from "../../src/types/history";
 import type { Session } from "../../src/types/session";
 import type { TrailSnapshot } from "../../src/types/trail";
+import { HistoryBuilder } from "./HistoryBuilder";
 
 export const SAMPLE_INTENTION = "Draft the thesis intro";
 
@@ -22,9 +18,8 @@ export interface SampleHike {
   abandonedAtMin?: number;
 }
 
-export function createSampleAttempt(trail: TrailSnapshot, passNumber: number, nowMs: number) {
-  const startedAt = new Date(nowMs).toISOString();
-  return { id: `${trail.id}/${passNumber}`, trail, passNumber, startedAt } satisfies TrailAttempt;
+export function getSampleAttemptId(trailId: string, passNumber: number): string {
+  return `${trailId}/${passNumber}`;
 }
 
 /** Returns a session that started at `startMs` and is still running. */
@@ -50,29 +45,17 @@ export function createSampleSession(
 
 /** Walks `hikes`, oldest first, by the app's rules. A hike on a finished trail restarts it. */
 export function createSampleHistory(clock: Clock, hikes: SampleHike[]): History {
-  const history: History = { attempts: [], sessions: [] };
-  const passesByTrailId = new Map<string, { attempt: TrailAttempt; remainingSec: number }>();
+  const builder = new HistoryBuilder(getSampleAttemptId);
   hikes.forEach((hike, index) => {
     const { trail, daysAgo = 1, plannedMin = 25, abandonedAtMin, intentionDone = false } = hike;
     // Hikes of one day end an hour apart, the last of them now.
     const laterCount = hikes
       .slice(index + 1, index + 24)
-      .filter(h => h.daysAgo === hike.daysAgo).length;
+      .filter(laterHike => laterHike.daysAgo === hike.daysAgo).length;
     const startMs = clock.getNowMs() - daysAgo * DAY_MS - (laterCount * 60 + plannedMin) * 60_000;
-    let pass = passesByTrailId.get(trail.id);
-    if (!pass || pass.remainingSec === 0) {
-      const attempt = createSampleAttempt(trail, (pass?.attempt.passNumber ?? 0) + 1, startMs);
-      pass = { attempt, remainingSec: getLengthSec(trail) };
-      passesByTrailId.set(trail.id, pass);
-      history.attempts.push(attempt);
-    }
-    const running = createSampleSession(clock, `sample-${index}`, pass.attempt, startMs, hike);
-    const session =
-      abandonedAtMin === undefined
-        ? applyCompletion(running, pass.remainingSec)
-        : applyAbandonment(running, startMs + abandonedAtMin * 60_000);
-    pass.remainingSec -= session.creditedDistanceSec;
-    history.sessions.push({ ...session, intentionDone });
+    const attempt = builder.getOrAddAttempt(trail, startMs);
+    const session = createSampleSession(clock, `sample-${index}`, attempt, startMs, hike);
+    builder.addSession({ ...session, intentionDone }, abandonedAtMin);
   });
-  return history;
+  return builder.history;
 }

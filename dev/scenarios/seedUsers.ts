@@ -1,13 +1,14 @@
 import { DAY_MS } from "../../src/domain/calendar/localDate";
+import { createAttempt } from "../../src/domain/progress/createAttempt";
 import { applyPause } from "../../src/domain/session/transitions";
 import type { TrailSnapshot } from "../../src/types/trail";
 import type { FakeServices } from "../fakes/createFakeServices";
 import { YEARLY_PRODUCT_ID } from "../fakes/FakeBillingService";
 import { createSampleCatalog } from "./createSampleCatalog";
 import {
-  createSampleAttempt,
   createSampleHistory,
   createSampleSession,
+  getSampleAttemptId,
   SAMPLE_INTENTION,
   type SampleHike,
 } from "./sampleHistory";
@@ -91,7 +92,8 @@ export function seedSession(services: FakeServices, seed: SessionSeed): void {
   const { clock } = services;
   const { trail, elapsedSec, isPaused } = seed;
   const startMs = clock.getNowMs() - elapsedSec * 1000;
-  const attempt = createSampleAttempt(trail, 1, startMs);
+  const id = getSampleAttemptId(trail.id, 1);
+  const attempt = createAttempt({ id, trail, previousAttempt: undefined, nowMs: startMs });
   const running = createSampleSession(clock, "sample-active", attempt, startMs, seed);
   const session = isPaused ? applyPause(running, clock.getNowMs()) : running;
   seedState(services, {

@@ -1,7 +1,7 @@
 import { WaveFile } from "wavefile";
 import type { SoundId } from "../../src/types/sound";
+import { createRandom, type Random } from "../random";
 import { normalizeLoudness } from "./dsp/loudness";
-import { createRandom, type Random } from "./dsp/random";
 import { SAMPLE_RATE_HZ, type Stereo } from "./dsp/signal";
 import { renderAlpineCreek } from "./soundscapes/alpineCreek";
 import { renderCampfire } from "./soundscapes/campfire";

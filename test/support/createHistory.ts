@@ -2,12 +2,13 @@ import { FakeClock } from "../../dev/fakes/FakeClock";
 import { createSampleHistory, type SampleHike } from "../../dev/scenarios/sampleHistory";
 import { getFiveMileTrail } from "../../dev/scenarios/sampleTrails";
 import type { History } from "../../src/types/history";
+import { START_MS } from "./testServices";
 
-const clock = new FakeClock(Date.parse("2027-01-11T10:00:00.000Z"));
+const clock = new FakeClock(START_MS);
 const trail = getFiveMileTrail();
 
 /**
- * Returns the history of `hikes`, by default on the 5.0-mile trail, up to 2027-01-11 10:00 UTC.
+ * Returns the history of `hikes`, by default on the 5.0-mile trail, up to START_MS.
  * Histories with a different `idPrefix` share no ids, like those of two phones.
  */
 export function createHistory(hikes: Partial<SampleHike>[], idPrefix = ""): History {

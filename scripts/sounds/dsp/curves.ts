@@ -1,4 +1,4 @@
-import type { Random } from "./random";
+import type { Random } from "../../random";
 import { getSample, type Curve } from "./signal";
 
 export type Breakpoint = [x: number, y: number];

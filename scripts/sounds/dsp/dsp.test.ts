@@ -1,9 +1,9 @@
+import { createRandom } from "../../random";
 import { convolveLoop } from "./convolveLoop";
 import { createDrift } from "./curves";
 import { applySpectrum } from "./filters";
 import { measureLoudnessLufs } from "./loudness";
 import { addEvent } from "./mix";
-import { createRandom } from "./random";
 import { computeMeanSquare, createStereo, renderCurve, toGain } from "./signal";
 
 const createSine = (frequencyHz, amplitude = 1) =>

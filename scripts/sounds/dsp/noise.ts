@@ -1,5 +1,5 @@
+import type { Random } from "../../random";
 import { applySpectrum, type Spectrum } from "./filters";
-import type { Random } from "./random";
 import {
   applyEnvelope,
   createStereo,

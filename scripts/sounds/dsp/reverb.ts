@@ -1,7 +1,7 @@
+import type { Random } from "../../random";
 import { convolveLoop } from "./convolveLoop";
 import { createAttackDecay } from "./curves";
 import { mixLayers } from "./mix";
-import type { Random } from "./random";
 import { mapChannels, renderCurve, type Signal, type Stereo } from "./signal";
 
 interface ReverbOptions {

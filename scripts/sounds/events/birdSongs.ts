@@ -1,4 +1,4 @@
-import type { Random } from "../dsp/random";
+import type { Random } from "../../random";
 import type { Tone } from "./createTone";
 
 interface Note extends Tone {

@@ -1,5 +1,5 @@
+import type { Random, Range } from "../../random";
 import { createBandPass } from "../dsp/filters";
-import type { Random, Range } from "../dsp/random";
 import { renderCurve, type Signal } from "../dsp/signal";
 
 export interface Material {

@@ -1,7 +1,7 @@
+import type { Random, Range } from "../../random";
 import { createDrift } from "../dsp/curves";
 import { mixLayers, scatterEvents, type Layer } from "../dsp/mix";
 import { createStereoNoise } from "../dsp/noise";
-import type { Random, Range } from "../dsp/random";
 import { addReverb } from "../dsp/reverb";
 import type { Stereo } from "../dsp/signal";
 import { createBubble } from "../events/createBubble";

@@ -1,7 +1,7 @@
+import type { Random, Range } from "../../random";
 import { createDrift } from "../dsp/curves";
 import { addEvent, getEventTimes, mixLayers } from "../dsp/mix";
 import { createModulatedNoise } from "../dsp/noise";
-import type { Random, Range } from "../dsp/random";
 import { addReverb } from "../dsp/reverb";
 import { createSilence, toGain, type Curve, type Stereo } from "../dsp/signal";
 import { createImpact, type Material } from "../events/createImpact";

@@ -1,5 +1,5 @@
+import type { Random } from "../../random";
 import { createStereoNoise } from "../dsp/noise";
-import type { Random } from "../dsp/random";
 import type { Stereo } from "../dsp/signal";
 
 const LOOP_SEC = 11;

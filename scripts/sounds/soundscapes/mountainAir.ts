@@ -1,8 +1,8 @@
+import type { Random } from "../../random";
 import { createDrift } from "../dsp/curves";
 import { applyResonance } from "../dsp/filters";
 import { mixLayers, type Layer } from "../dsp/mix";
 import { createModulatedNoise } from "../dsp/noise";
-import type { Random } from "../dsp/random";
 import { mapChannels, toGain, type Curve, type Stereo } from "../dsp/signal";
 
 const LOOP_SEC = 44;

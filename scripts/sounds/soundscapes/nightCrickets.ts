@@ -1,7 +1,7 @@
+import type { Random } from "../../random";
 import { createDrift } from "../dsp/curves";
 import { addEvent, mixLayers, type Layer } from "../dsp/mix";
 import { createModulatedNoise } from "../dsp/noise";
-import type { Random } from "../dsp/random";
 import { addReverb } from "../dsp/reverb";
 import { createSilence, toGain, type Stereo } from "../dsp/signal";
 import { createTone } from "../events/createTone";

@@ -1,8 +1,8 @@
+import type { Random } from "../../random";
 import { createAttackDecay, createDrift } from "../dsp/curves";
 import type { Spectrum } from "../dsp/filters";
 import { mixLayers, scatterEvents, type Layer } from "../dsp/mix";
 import { createModulatedNoise } from "../dsp/noise";
-import type { Random } from "../dsp/random";
 import { toGain, wrapValue, type Curve, type Stereo } from "../dsp/signal";
 import { createBubble } from "../events/createBubble";
 

@@ -1,7 +1,7 @@
+import type { Random } from "../../random";
 import { createDrift } from "../dsp/curves";
 import { mixLayers, scatterEvents } from "../dsp/mix";
 import { createModulatedNoise } from "../dsp/noise";
-import type { Random } from "../dsp/random";
 import { addReverb } from "../dsp/reverb";
 import { toGain, type Signal, type Stereo } from "../dsp/signal";
 import { createBubble } from "../events/createBubble";

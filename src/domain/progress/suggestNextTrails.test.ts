@@ -1,7 +1,5 @@
-import { FakeClock } from "../../../dev/fakes/FakeClock";
-import { createSampleHistory } from "../../../dev/scenarios/sampleHistory";
 import { getFiveMileTrail } from "../../../dev/scenarios/sampleTrails";
-import { START_MS } from "../../../test/support/testServices";
+import { createHistory } from "../../../test/support/createHistory";
 import { suggestNextTrails } from "./suggestNextTrails";
 import { summarizeHistory } from "./summarizeHistory";
 
@@ -10,7 +8,7 @@ const createTrail = (id, overrides = {}) => ({ ...finishedTrail, id, ...override
 
 function suggestIds(catalogTrails, otherHikes = []) {
   const hikes = [...otherHikes, { trail: finishedTrail, plannedMin: 120 }];
-  const summary = summarizeHistory(createSampleHistory(new FakeClock(START_MS), hikes));
+  const summary = summarizeHistory(createHistory(hikes));
   return suggestNextTrails({ finishedTrail, catalogTrails, summary, plannedMin: 25 }).map(
     ({ id }) => id,
   );

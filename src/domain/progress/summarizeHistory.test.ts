@@ -1,12 +1,9 @@
-import { FakeClock } from "../../../dev/fakes/FakeClock";
-import { createSampleHistory } from "../../../dev/scenarios/sampleHistory";
 import { getFiveMileTrail } from "../../../dev/scenarios/sampleTrails";
-import { START_MS } from "../../../test/support/testServices";
+import { createHistory } from "../../../test/support/createHistory";
 import { getMilestonesBetween } from "./milestones";
 import { summarizeHistory } from "./summarizeHistory";
 
 const trail = getFiveMileTrail();
-const createHistory = hikes => createSampleHistory(new FakeClock(START_MS), hikes);
 
 it("unlocks the 50-mile milestone after 48 sessions of 25 minutes", () => {
   const longTrail = { ...trail, lengthMiles: 93 };
