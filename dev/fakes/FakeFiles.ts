@@ -30,7 +30,6 @@ export class FakeFiles extends ObservableFake<FakeFilesState> implements Files {
     const file = this.state.fileToPick;
     if (!file) return null;
     return {
-      name: file.name,
       sizeBytes: file.sizeBytes ?? new TextEncoder().encode(file.contents).length,
       readText: async () => file.contents,
     };

@@ -18,9 +18,7 @@ export class BrowserFiles extends FakeFiles {
       input.oncancel = () => resolve(null);
       input.onchange = () => {
         const file = input.files?.[0];
-        resolve(
-          file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null,
-        );
+        resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
       };
     });
   }

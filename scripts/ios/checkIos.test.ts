@@ -128,7 +128,11 @@ describe("checkEmbedding", () => {
 
 describe("checkInfoPlists", () => {
   it("reports a renamed principal class", () => {
-    const project = editProject("ShieldMonitor/ShieldMonitorExtension.swift", /class \w+/, "class A");
+    const project = editProject(
+      "ShieldMonitor/ShieldMonitorExtension.swift",
+      /class \w+/,
+      "class A",
+    );
 
     expectProblem(checkInfoPlists(project), "NSExtension in ShieldMonitor/Info.plist");
   });
@@ -148,7 +152,11 @@ describe("checkInfoPlists", () => {
 
 describe("checkEntitlements", () => {
   it("reports a different App Group", () => {
-    const project = editProject("ShieldMonitor/ShieldMonitor.entitlements", "APP_GROUP_ID", "OTHER");
+    const project = editProject(
+      "ShieldMonitor/ShieldMonitor.entitlements",
+      "APP_GROUP_ID",
+      "OTHER",
+    );
 
     expectProblem(checkEntitlements(project), "ShieldMonitor.entitlements must be");
   });
@@ -190,7 +198,11 @@ describe("checkStoreKit", () => {
 
 describe("checkPalette", () => {
   it("reports a color that differs from the theme", () => {
-    const project = editProject("Shared/Palette.swift", /(accent = createColor\(0x)\w+/, "$1FF0000");
+    const project = editProject(
+      "Shared/Palette.swift",
+      /(accent = createColor\(0x)\w+/,
+      "$1FF0000",
+    );
 
     expectProblem(checkPalette(project), "accent in Shared/Palette.swift");
   });

@@ -6,5 +6,8 @@ export const CLI_PATH = path.join(ROOT_DIRECTORY, "node_modules/react-native/cli
 
 /** Runs the command to completion. Prints only its error output, and throws if it fails. */
 export function runReactNativeCli(args: string[]): void {
-  execFileSync(process.execPath, [CLI_PATH, ...args], { cwd: ROOT_DIRECTORY, stdio: ["ignore", "ignore", "inherit"] });
+  execFileSync(process.execPath, [CLI_PATH, ...args], {
+    cwd: ROOT_DIRECTORY,
+    stdio: ["ignore", "ignore", "inherit"],
+  });
 }

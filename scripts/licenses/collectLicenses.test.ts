@@ -5,7 +5,7 @@ import { collectLicenses } from "./collectLicenses";
 const ASSET_NAMES = ["Fraunces", "Inter", "Material Design Icons"];
 const listedNames = licenses.flatMap(({ works }) => works.map(({ name }) => name));
 
-// When one of the first two tests fails, run scripts/licenses/buildLicenses.ts.
+// When one of the first two tests fails, run `npm run licenses:build`.
 
 it("lists every runtime dependency in licenses.json", () => {
   expect(Object.keys(dependencies).filter(name => !listedNames.includes(name))).toEqual([]);

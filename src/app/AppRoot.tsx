@@ -11,14 +11,15 @@ import { SlowLaunchScreen } from "../screens/SlowLaunchScreen";
 import { StorageRecoveryScreen } from "../screens/StorageRecoveryScreen";
 import type { AppServices } from "../services/AppServices";
 import { darkTheme } from "../theme/themes";
-import { AppearanceProvider, ThemeProvider } from "./AppearanceProvider";
+import { AppearanceProvider } from "./AppearanceProvider";
 import { ClockTickProvider } from "./ClockTickProvider";
 import { ErrorBoundary } from "./ErrorBoundary";
+import { ThemeProvider } from "./ThemeProvider";
 import { useOpenStore } from "./useOpenStore";
 
 /** The whole app. Entry points differ only in the `services` that they pass. */
 export function AppRoot({ services }: { services: AppServices }) {
-  const { launch, isRetrying, retry } = useOpenStore(services);
+  const { launch, isRetrying, retryLaunch } = useOpenStore(services);
   const hasContent = launch.status !== "opening";
 
   useEffect(() => {
@@ -32,12 +33,12 @@ export function AppRoot({ services }: { services: AppServices }) {
           {hasContent && launch.status !== "ready" && (
             <ThemeProvider appearance="system">
               {launch.status === "slow" && <SlowLaunchScreen />}
-              {launch.status === "failed" && <RenderErrorScreen onRetry={retry} />}
+              {launch.status === "failed" && <RenderErrorScreen onRetry={retryLaunch} />}
               {launch.status === "unreadable" && (
                 <StorageRecoveryScreen
                   failures={launch.failures}
                   isRetrying={isRetrying}
-                  onRetry={retry}
+                  onRetry={retryLaunch}
                 />
               )}
             </ThemeProvider>

@@ -12,9 +12,12 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
   override render() {
     if (!this.state.hasError) return this.props.children;
-    const retry = () => this.setState({ hasError: false });
+    const clearError = () => this.setState({ hasError: false });
     return (
-      <RenderErrorScreen onRetry={retry} footer={<RenderErrorActions onSessionClosed={retry} />} />
+      <RenderErrorScreen
+        onRetry={clearError}
+        footer={<RenderErrorActions onSessionClosed={clearError} />}
+      />
     );
   }
 }

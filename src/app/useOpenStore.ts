@@ -31,11 +31,11 @@ export function useOpenStore(services: AppServices) {
   }, [services, retryCount]);
 
   /** Has no effect during a retry, since two open stores would overwrite each other's keys. */
-  function retry(): void {
+  function retryLaunch(): void {
     if (isRetrying) return;
     setIsRetrying(true);
     setRetryCount(retryCount + 1);
   }
 
-  return { launch, isRetrying, retry };
+  return { launch, isRetrying, retryLaunch };
 }

@@ -1,4 +1,4 @@
-/** `Map.groupBy`, which Hermes and Node 20 lack. */
+/** `Map.groupBy`, which Node 20 lacks. */
 export function groupBy<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
   for (const item of items) {

@@ -7,14 +7,19 @@ async function openSetup() {
   return services;
 }
 
-it("disables the shielding toggle, with a hint that opens the Settings app", async () => {
-  const { system } = await openSetup();
+it("disables the shielding toggle, with a hint", async () => {
+  await openSetup();
 
   const toggle = screen.getByRole("switch", { name: "Shield distracting apps" });
   expect(toggle).toHaveProp("disabled", true);
   expect(screen.getByText(/Allow it in Settings/)).toBeOnTheScreen();
+});
+
+it("opens the Settings app from the hint", async () => {
+  const { system } = await openSetup();
 
   await press("Open Settings");
+
   expect(system.state.openedUrl).toBe("app-settings:");
 });
 

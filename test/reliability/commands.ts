@@ -44,7 +44,7 @@ const abandon = createThunkCommand("abandon", sessionThunks.abandonSession(), ru
 const dismiss = createThunkCommand("dismiss", sessionThunks.dismissRecap(), rules.dismissRecap);
 const reset = createThunkCommand("reset", resetProgress(), rules.resetProgress);
 
-function createStart(trailId: rules.TrailId, plannedMin: number): Command {
+function createStartCommand(trailId: rules.TrailId, plannedMin: number): Command {
   const lengthMiles = rules.TRAIL_LENGTHS_SEC[trailId] / 1440;
   const park = { parkId: "yose", parkName: "Yosemite", parkFullName: "Yosemite National Park" };
   const trail = { id: trailId, name: trailId, lengthMiles, encodedRoute: "", ...park };
@@ -67,7 +67,7 @@ function advanceClock({ services }: TestDevice, durationSec: number): ModelUpdat
   return model => rules.moveClock(model, durationSec * 1000);
 }
 
-function createWait(durationSec: number): Command {
+function createWaitCommand(durationSec: number): Command {
   const run = (device: TestDevice) => advanceClock(device, durationSec);
   return { name: `wait ${durationSec} s`, isDurable: true, run };
 }
@@ -82,7 +82,11 @@ const complete: Command = {
 };
 
 /** Moves the wall clock while no timer runs, then lets the deadline listener check it once. */
-function createClockChange(deltaSec: number, timeZone: string, isSuspended: boolean): Command {
+function createClockChangeCommand(
+  deltaSec: number,
+  timeZone: string,
+  isSuspended: boolean,
+): Command {
   return {
     name: `move the clock ${deltaSec} s to ${timeZone}${isSuspended ? " while suspended" : ""}`,
     isDurable: true,
@@ -98,7 +102,7 @@ function createClockChange(deltaSec: number, timeZone: string, isSuspended: bool
   };
 }
 
-function createRelaunch(downtimeSec: number): Command {
+function createRelaunchCommand(downtimeSec: number): Command {
   return {
     name: `terminate and relaunch after ${downtimeSec} s`,
     isDurable: true,
@@ -111,7 +115,7 @@ function createRelaunch(downtimeSec: number): Command {
   };
 }
 
-function createDelete(index: number): Command {
+function createDeleteCommand(index: number): Command {
   return {
     name: `delete session ${index}`,
     needsNoSession: true,
@@ -125,7 +129,7 @@ function createDelete(index: number): Command {
   };
 }
 
-function createRestart(trailId: rules.TrailId): Command {
+function createRestartCommand(trailId: rules.TrailId): Command {
   const update: ModelUpdate = model => rules.restartTrail(model, trailId);
   const command = createThunkCommand(`restart ${trailId}`, restartTrail(trailId), update);
   return { ...command, needsNoSession: true };
@@ -169,13 +173,13 @@ const timeZone = fc.constantFrom("UTC", "Asia/Tokyo", "America/Los_Angeles");
 const clockChange = fc.tuple(fc.integer({ min: -3600, max: 3600 }), timeZone, fc.boolean());
 
 export const commandArbitrary: fc.Arbitrary<Command> = fc.oneof(
-  { weight: 6, arbitrary: fc.tuple(trailId, plannedMin).map(args => createStart(...args)) },
+  { weight: 6, arbitrary: fc.tuple(trailId, plannedMin).map(args => createStartCommand(...args)) },
   { weight: 10, arbitrary: fc.constantFrom(pause, resume, extend, abandon, complete, dismiss) },
-  { weight: 2, arbitrary: fc.nat(900).map(createWait) },
-  { weight: 2, arbitrary: clockChange.map(args => createClockChange(...args)) },
-  { weight: 2, arbitrary: fc.nat(3600).map(createRelaunch) },
-  { weight: 3, arbitrary: fc.nat(20).map(createDelete) },
-  { weight: 2, arbitrary: trailId.map(createRestart) },
+  { weight: 2, arbitrary: fc.nat(900).map(createWaitCommand) },
+  { weight: 2, arbitrary: clockChange.map(args => createClockChangeCommand(...args)) },
+  { weight: 2, arbitrary: fc.nat(3600).map(createRelaunchCommand) },
+  { weight: 3, arbitrary: fc.nat(20).map(createDeleteCommand) },
+  { weight: 2, arbitrary: trailId.map(createRestartCommand) },
   { weight: 6, arbitrary: fc.constantFrom(exportBackup, importBackup) },
   { weight: 2, arbitrary: fc.constant(reset) },
 );

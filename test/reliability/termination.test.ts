@@ -16,10 +16,10 @@ import { TestDevice } from "./TestDevice";
 
 beforeAll(() => jest.useFakeTimers());
 
-const start = ({ store }) => store.dispatch(startSession());
-const complete = ({ services }) => services.clock.advance(25 * MINUTE_MS);
-const dismiss = ({ store }) => store.dispatch(dismissRecap());
-const reset = ({ store }) => store.dispatch(resetProgress());
+const dispatchStart = ({ store }) => store.dispatch(startSession());
+const advanceToEnd = ({ services }) => services.clock.advance(25 * MINUTE_MS);
+const dispatchDismissal = ({ store }) => store.dispatch(dismissRecap());
+const dispatchReset = ({ store }) => store.dispatch(resetProgress());
 
 function deleteLastSession({ store }) {
   store.dispatch(sessionDeleted({ sessionId: store.getState().history.sessions.at(-1).id }));
@@ -66,7 +66,7 @@ async function collectOutcomes(plan, writeIndexes = []) {
 
 describe("a termination between any two writes", () => {
   it("starts a session or does not", async () => {
-    expect(await collectOutcomes({ steps: [start] })).toEqual([
+    expect(await collectOutcomes({ steps: [dispatchStart] })).toEqual([
       "no session, 1 in history, 600 s",
       "running session, 1 in history, 600 s",
     ]);
@@ -75,7 +75,7 @@ describe("a termination between any two writes", () => {
   it("pauses a session or leaves it running", async () => {
     const steps = [({ store }) => store.dispatch(pauseSession())];
 
-    expect(await collectOutcomes({ savedSteps: [start], steps })).toEqual([
+    expect(await collectOutcomes({ savedSteps: [dispatchStart], steps })).toEqual([
       "running session, 1 in history, 600 s",
       "paused session, 1 in history, 600 s",
     ]);
@@ -84,14 +84,14 @@ describe("a termination between any two writes", () => {
   it("abandons a session in both slices or in neither", async () => {
     const steps = [({ store }) => store.dispatch(abandonSession())];
 
-    expect(await collectOutcomes({ savedSteps: [start], steps })).toEqual([
+    expect(await collectOutcomes({ savedSteps: [dispatchStart], steps })).toEqual([
       "running session, 1 in history, 600 s",
       "abandoned session, 2 in history, 600 s",
     ]);
   });
 
   it("credits a completed session once", async () => {
-    expect(await collectOutcomes({ savedSteps: [start], steps: [complete] })).toEqual([
+    expect(await collectOutcomes({ savedSteps: [dispatchStart], steps: [advanceToEnd] })).toEqual([
       "completed session, 2 in history, 2100 s",
     ]);
   });
@@ -99,8 +99,8 @@ describe("a termination between any two writes", () => {
   it("uses the free hike with its completion", async () => {
     const outcomes = await collectOutcomes({
       scenario: "free-user",
-      savedSteps: [start],
-      steps: [complete, dismiss],
+      savedSteps: [dispatchStart],
+      steps: [advanceToEnd, dispatchDismissal],
       describe: ({ store }) => store.getState().entitlement.freeHikeUsed,
     });
 
@@ -108,21 +108,22 @@ describe("a termination between any two writes", () => {
   });
 
   it("keeps a session whose Recap is dismissed before history is saved", async () => {
-    expect(await collectOutcomes({ savedSteps: [start], steps: [complete, dismiss] })).toEqual([
-      "completed session, 2 in history, 2100 s",
-      "no session, 2 in history, 2100 s",
-    ]);
+    expect(
+      await collectOutcomes({
+        savedSteps: [dispatchStart],
+        steps: [advanceToEnd, dispatchDismissal],
+      }),
+    ).toEqual(["completed session, 2 in history, 2100 s", "no session, 2 in history, 2100 s"]);
   });
 
   it("keeps a session that Hike again replaces before history is saved", async () => {
-    expect(await collectOutcomes({ savedSteps: [start], steps: [complete, start] })).toEqual([
-      "completed session, 2 in history, 2100 s",
-      "running session, 2 in history, 2100 s",
-    ]);
+    expect(
+      await collectOutcomes({ savedSteps: [dispatchStart], steps: [advanceToEnd, dispatchStart] }),
+    ).toEqual(["completed session, 2 in history, 2100 s", "running session, 2 in history, 2100 s"]);
   });
 
   it("deletes a dismissed session or keeps it once", async () => {
-    const savedSteps = [start, complete, dismiss];
+    const savedSteps = [dispatchStart, advanceToEnd, dispatchDismissal];
 
     expect(await collectOutcomes({ savedSteps, steps: [deleteLastSession] })).toEqual([
       "no session, 2 in history, 2100 s",
@@ -131,9 +132,9 @@ describe("a termination between any two writes", () => {
   });
 
   it("resets all of history or none of it", async () => {
-    const savedSteps = [start, complete, dismiss];
+    const savedSteps = [dispatchStart, advanceToEnd, dispatchDismissal];
 
-    expect(await collectOutcomes({ savedSteps, steps: [reset] })).toEqual([
+    expect(await collectOutcomes({ savedSteps, steps: [dispatchReset] })).toEqual([
       "no session, 2 in history, 2100 s",
       "no session, 0 in history, 0 s",
     ]);

@@ -4,7 +4,7 @@ import { createDrift } from "./curves";
 import { applySpectrum } from "./filters";
 import { measureLoudnessLufs } from "./loudness";
 import { addEvent } from "./mix";
-import { computeMeanSquare, createStereo, renderCurve, toGain } from "./signal";
+import { computeMeanSquare, createStereo, renderCurve, convertDbToGain } from "./signal";
 
 const createSine = (frequencyHz, amplitude = 1) =>
   renderCurve(1, timeSec => amplitude * Math.sin(2 * Math.PI * frequencyHz * timeSec));
@@ -38,7 +38,7 @@ it("interpolates a spectrum on a logarithmic frequency axis", () => {
 });
 
 it("measures a stereo 1 kHz sine at -23 dBFS as -23 LUFS", () => {
-  const signal = createStereo(() => createSine(1000, toGain(-23)));
+  const signal = createStereo(() => createSine(1000, convertDbToGain(-23)));
 
   expect(measureLoudnessLufs(signal)).toBeCloseTo(-23, 1);
 });

@@ -1,7 +1,7 @@
 import FFT from "fft.js";
 import { convolveLoop } from "./convolveLoop";
 import { interpolateBreakpoints, type Breakpoint } from "./curves";
-import { getSample, SAMPLE_RATE_HZ, toGain, type Curve, type Signal } from "./signal";
+import { getSample, SAMPLE_RATE_HZ, convertDbToGain, type Curve, type Signal } from "./signal";
 
 /** Gain in dB by frequency in Hz, interpolated on a logarithmic frequency axis. */
 export type Spectrum = Record<number, number>;
@@ -17,7 +17,9 @@ function designFilter(spectrum: Spectrum): Signal {
   const bins = new Float32Array(2 * FIR_LENGTH);
   for (let binIndex = 1; binIndex < FIR_LENGTH; binIndex++) {
     const frequencyHz = (Math.min(binIndex, FIR_LENGTH - binIndex) * SAMPLE_RATE_HZ) / FIR_LENGTH;
-    bins[2 * binIndex] = toGain(interpolateBreakpoints(breakpoints, Math.log2(frequencyHz)));
+    bins[2 * binIndex] = convertDbToGain(
+      interpolateBreakpoints(breakpoints, Math.log2(frequencyHz)),
+    );
   }
   const response = new Float32Array(2 * FIR_LENGTH);
   new FFT(FIR_LENGTH).inverseTransform(response, bins);

@@ -1,5 +1,11 @@
 import { applySpectrum } from "./filters";
-import { computeMeanSquare, mapChannels, toFrameCount, toGain, type Stereo } from "./signal";
+import {
+  computeMeanSquare,
+  mapChannels,
+  convertSecToFrames,
+  convertDbToGain,
+  type Stereo,
+} from "./signal";
 
 /** The magnitude response of the K-weighting filter of ITU-R BS.1770. */
 const K_WEIGHTING = {
@@ -16,11 +22,11 @@ const K_WEIGHTING = {
   3000: 3.8,
   5000: 4,
 };
-const BLOCK_LENGTH = toFrameCount(0.4);
+const BLOCK_LENGTH = convertSecToFrames(0.4);
 const RELATIVE_GATE_RATIO = 0.1;
 /** The limiter leaves samples below LIMITER_KNEE alone and never reaches LIMITER_CEILING. */
-const LIMITER_KNEE = toGain(-12);
-const LIMITER_CEILING = toGain(-5);
+const LIMITER_KNEE = convertDbToGain(-12);
+const LIMITER_CEILING = convertDbToGain(-5);
 
 function computeMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -49,6 +55,6 @@ function limitSample(sample: number): number {
 
 /** Scales `signal` to `targetLufs` and softens the few transients that would startle. */
 export function normalizeLoudness(signal: Stereo, targetLufs: number): Stereo {
-  const gain = toGain(targetLufs - measureLoudnessLufs(signal));
+  const gain = convertDbToGain(targetLufs - measureLoudnessLufs(signal));
   return mapChannels(signal, channel => channel.map(sample => limitSample(sample * gain)));
 }

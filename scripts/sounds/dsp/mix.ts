@@ -5,8 +5,8 @@ import {
   createSilence,
   getSample,
   mapChannels,
-  toFrameCount,
-  toGain,
+  convertSecToFrames,
+  convertDbToGain,
   type Curve,
   type Signal,
   type Stereo,
@@ -21,7 +21,7 @@ export interface SoundEvent {
 
 /** Pans by level only: a delay between the channels would cancel tones on a mono speaker. */
 export function addEvent(target: Stereo, startSec: number, event: SoundEvent): void {
-  const startIndex = toFrameCount(startSec);
+  const startIndex = convertSecToFrames(startSec);
   target.forEach((channel, channelIndex) => {
     const proximity = channelIndex === 0 ? -event.pan : event.pan;
     const gain = event.gain * Math.sqrt((1 + proximity) / 2);
@@ -64,7 +64,7 @@ export function mixLayers(layers: Layer[]): Stereo {
   return layers
     .map(([signal, levelDb]) => {
       const meanSquare = (computeMeanSquare(signal[0]) + computeMeanSquare(signal[1])) / 2;
-      const gain = toGain(levelDb) / Math.sqrt(meanSquare);
+      const gain = convertDbToGain(levelDb) / Math.sqrt(meanSquare);
       return mapChannels(signal, channel => channel.map(sample => sample * gain));
     })
     .reduce((sum, layer) =>

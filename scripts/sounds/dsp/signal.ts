@@ -6,11 +6,11 @@ export type Stereo = [left: Signal, right: Signal];
 /** A control value as a function of time. */
 export type Curve = (timeSec: number) => number;
 
-export function toFrameCount(durationSec: number): number {
+export function convertSecToFrames(durationSec: number): number {
   return Math.round(durationSec * SAMPLE_RATE_HZ);
 }
 
-export function toGain(levelDb: number): number {
+export function convertDbToGain(levelDb: number): number {
   return 10 ** (levelDb / 20);
 }
 
@@ -29,7 +29,7 @@ export function addSample(signal: Signal, index: number, value: number): void {
 
 /** Calls `curve` once per frame, in order. */
 export function renderCurve(durationSec: number, curve: Curve): Signal {
-  const signal = new Float32Array(toFrameCount(durationSec));
+  const signal = new Float32Array(convertSecToFrames(durationSec));
   return signal.map((_, index) => curve(index / SAMPLE_RATE_HZ));
 }
 
@@ -38,7 +38,7 @@ export function createStereo(createChannel: () => Signal): Stereo {
 }
 
 export function createSilence(durationSec: number): Stereo {
-  return createStereo(() => new Float32Array(toFrameCount(durationSec)));
+  return createStereo(() => new Float32Array(convertSecToFrames(durationSec)));
 }
 
 export function mapChannels(

@@ -3,7 +3,7 @@ import { createDrift } from "../dsp/curves";
 import { addEvent, getEventTimes, mixLayers } from "../dsp/mix";
 import { createModulatedNoise } from "../dsp/noise";
 import { addReverb } from "../dsp/reverb";
-import { createSilence, toGain, type Curve, type Stereo } from "../dsp/signal";
+import { createSilence, convertDbToGain, type Curve, type Stereo } from "../dsp/signal";
 import { createImpact, type Material } from "../events/createImpact";
 
 const LOOP_SEC = 40;
@@ -71,13 +71,13 @@ export function renderCampfire(random: Random): Stereo {
     random,
     LOOP_SEC,
     FLAME_SPECTRUM,
-    () => timeSec => toGain(1.2 * heat(timeSec) + 2 * flicker(timeSec)),
+    () => timeSec => convertDbToGain(1.2 * heat(timeSec) + 2 * flicker(timeSec)),
   );
   // Steam escapes from the wood in uneven jets.
   const hiss = createModulatedNoise(random, LOOP_SEC, HISS_SPECTRUM, () => {
     const jet = createDrift(random, LOOP_SEC, 1.2);
     const sputter = createDrift(random, LOOP_SEC, 45);
-    return timeSec => toGain(3 * jet(timeSec) + 4 * sputter(timeSec));
+    return timeSec => convertDbToGain(3 * jet(timeSec) + 4 * sputter(timeSec));
   });
   const crackles = mixLayers([
     [renderClusters(random, EMBER_TICKS, heat), 0],

@@ -3,7 +3,7 @@ import { createDrift } from "../dsp/curves";
 import { addEvent, mixLayers, scatterEvents, type Layer } from "../dsp/mix";
 import { createModulatedNoise } from "../dsp/noise";
 import { addReverb } from "../dsp/reverb";
-import { createSilence, toGain, type Stereo } from "../dsp/signal";
+import { createSilence, convertDbToGain, type Stereo } from "../dsp/signal";
 import {
   createContactCalls,
   createDescendingSong,
@@ -62,7 +62,7 @@ function renderBird(random: Random, bird: Bird): Layer {
   for (let songIndex = 0; songIndex < bird.songCount; songIndex++) {
     let timeSec = ((offset + songIndex + random.getUniform(0, 0.45)) * LOOP_SEC) / bird.songCount;
     // The bird turns its head between songs.
-    const songGain = toGain(random.getUniform(-3, 0));
+    const songGain = convertDbToGain(random.getUniform(-3, 0));
     const pan = bird.pan + random.getUniform(-0.1, 0.1);
     for (const note of bird.createSong(random)) {
       addEvent(output, timeSec, { signal: createTone(note), gain: songGain * note.gain, pan });
@@ -78,7 +78,7 @@ export function renderForest(random: Random): Stereo {
     random,
     LOOP_SEC,
     CANOPY_SPECTRUM,
-    channelIndex => timeSec => toGain(2.5 * breeze(timeSec - 0.7 * channelIndex)),
+    channelIndex => timeSec => convertDbToGain(2.5 * breeze(timeSec - 0.7 * channelIndex)),
   );
   const leaves = scatterEvents(
     random,

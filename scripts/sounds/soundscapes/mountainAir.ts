@@ -3,7 +3,7 @@ import { createDrift } from "../dsp/curves";
 import { applyResonance } from "../dsp/filters";
 import { mixLayers, type Layer } from "../dsp/mix";
 import { createModulatedNoise } from "../dsp/noise";
-import { mapChannels, toGain, type Curve, type Stereo } from "../dsp/signal";
+import { mapChannels, convertDbToGain, type Curve, type Stereo } from "../dsp/signal";
 
 const LOOP_SEC = 44;
 const GUST_COUNT = 5;
@@ -41,7 +41,8 @@ export function renderMountainAir(random: Random): Stereo {
     return (channelIndex: number): Curve => {
       const turbulence = createDrift(random, LOOP_SEC, 6);
       const lagSec = delaySec + CROSSING_SEC * channelIndex;
-      return timeSec => toGain(depthDb * windSpeed(timeSec - lagSec) + 1.2 * turbulence(timeSec));
+      return timeSec =>
+        convertDbToGain(depthDb * windSpeed(timeSec - lagSec) + 1.2 * turbulence(timeSec));
     };
   }
 

@@ -3,7 +3,7 @@ import { createDrift } from "../dsp/curves";
 import { addEvent, mixLayers, type Layer } from "../dsp/mix";
 import { createModulatedNoise } from "../dsp/noise";
 import { addReverb } from "../dsp/reverb";
-import { createSilence, toGain, type Stereo } from "../dsp/signal";
+import { createSilence, convertDbToGain, type Stereo } from "../dsp/signal";
 import { createTone } from "../events/createTone";
 
 const LOOP_SEC = 40;
@@ -41,7 +41,7 @@ function addChirps(random: Random, target: Stereo, cricket: Cricket): void {
     if (random.getUniform(0, 1) < 0.07) continue;
     const beatSec = (chirpIndex * LOOP_SEC) / chirpCount;
     const startSec = beatSec + 0.3 * tempo(beatSec) + random.getUniform(0, 0.03);
-    const chirpGain = toGain(2.5 * effort(beatSec) + random.getUniform(-1, 1));
+    const chirpGain = convertDbToGain(2.5 * effort(beatSec) + random.getUniform(-1, 1));
     const pulseCount = cricket.pulseCount + Math.round(random.getUniform(-0.65, 0.65));
     for (let pulseIndex = 0; pulseIndex < pulseCount; pulseIndex++) {
       const pitchHz = cricket.pitchHz * random.getUniform(0.994, 1.006);
@@ -72,7 +72,7 @@ export function renderNightCrickets(random: Random): Stereo {
   }));
   const nightAir = createModulatedNoise(random, LOOP_SEC, NIGHT_AIR_SPECTRUM, () => {
     const breeze = createDrift(random, LOOP_SEC, 0.25);
-    return timeSec => toGain(1.5 * breeze(timeSec));
+    return timeSec => convertDbToGain(1.5 * breeze(timeSec));
   });
   return mixLayers([
     ...NEAR_CRICKETS.map((cricket): Layer => [

@@ -3,7 +3,7 @@ import { createAttackDecay, createDrift } from "../dsp/curves";
 import type { Spectrum } from "../dsp/filters";
 import { mixLayers, scatterEvents, type Layer } from "../dsp/mix";
 import { createModulatedNoise } from "../dsp/noise";
-import { toGain, wrapValue, type Curve, type Stereo } from "../dsp/signal";
+import { convertDbToGain, wrapValue, type Curve, type Stereo } from "../dsp/signal";
 import { createBubble } from "../events/createBubble";
 
 const LOOP_SEC = 46;
@@ -82,7 +82,8 @@ function renderStage(random: Random, stage: NoiseStage): Layer {
     const envelope = createStageEnvelope(stage, channelIndex - 0.5);
     const splash = createDrift(random, LOOP_SEC, 17);
     return timeSec =>
-      envelope(timeSec) * toGain(stage.turbulenceDb * (surge(timeSec) + 0.6 * splash(timeSec)));
+      envelope(timeSec) *
+      convertDbToGain(stage.turbulenceDb * (surge(timeSec) + 0.6 * splash(timeSec)));
   });
   return [noise, stage.levelDb];
 }
@@ -101,7 +102,7 @@ export function renderOceanWaves(random: Random): Stereo {
   );
   const distantSurf = createModulatedNoise(random, LOOP_SEC, DISTANT_SURF_SPECTRUM, () => {
     const drift = createDrift(random, LOOP_SEC, 0.5);
-    return timeSec => toGain(2 * drift(timeSec));
+    return timeSec => convertDbToGain(2 * drift(timeSec));
   });
   return mixLayers([
     ...[SWELL, BREAK, RUN_UP, BACKWASH].map(stage => renderStage(random, stage)),

@@ -3,7 +3,7 @@ import { createDrift } from "../dsp/curves";
 import { mixLayers, scatterEvents } from "../dsp/mix";
 import { createModulatedNoise } from "../dsp/noise";
 import { addReverb } from "../dsp/reverb";
-import { toGain, type Signal, type Stereo } from "../dsp/signal";
+import { convertDbToGain, type Signal, type Stereo } from "../dsp/signal";
 import { createBubble } from "../events/createBubble";
 import { createImpact, type Material } from "../events/createImpact";
 
@@ -50,7 +50,7 @@ export function renderRain(random: Random): Stereo {
     random,
     LOOP_SEC,
     WASH_SPECTRUM,
-    channelIndex => timeSec => toGain(2 * intensity(timeSec - 0.5 * channelIndex)),
+    channelIndex => timeSec => convertDbToGain(2 * intensity(timeSec - 0.5 * channelIndex)),
   );
   const drops = mixLayers([
     [scatterDrops(1800, 3, () => createImpact(random, GROUND)), 0],

@@ -5,7 +5,7 @@ import type { DescriptionRecord } from "./catalogRecords";
 import { isHikeDescription, isHikeName } from "./hikeFilters";
 import { parseStatedLength } from "./parseStatedLength";
 import { isTrailLength } from "./trailLengthLimits";
-import { getTrailKey, tidyTitle } from "./trailNames";
+import { getTrailKey, formatHikeTitle } from "./trailNames";
 
 export interface DescribedHike {
   key: string;
@@ -18,7 +18,7 @@ export interface DescribedHike {
 export function buildDescribedHikes(park: Park, records: DescriptionRecord[]): DescribedHike[] {
   const namedRecords = records
     .filter(record => belongsToPark(record.position, park) && isHikeDescription(record))
-    .map(record => ({ ...record, name: tidyTitle(record.title) }))
+    .map(record => ({ ...record, name: formatHikeTitle(record.title) }))
     .filter(({ name }) => isHikeName(name) && !/^[a-z]/.test(name));
 
   return [...groupBy(namedRecords, ({ name }) => getTrailKey(name))].map(([key, group]) => {

@@ -9,7 +9,7 @@ import { isHikeName, isHikingSegment } from "./hikeFilters";
 import { joinSegments } from "./joinSegments";
 import { splitLines } from "./splitLines";
 import { isTrailLength, MAX_TRAIL_MILES } from "./trailLengthLimits";
-import { getTrailKey, tidyMappedName } from "./trailNames";
+import { getTrailKey, formatMappedName } from "./trailNames";
 
 /** The largest parks extend about 110 miles from their center. */
 const MAX_MILES_FROM_PARK = 200;
@@ -45,11 +45,11 @@ export function buildRouteSegments(park: Park, segments: TrailSegment[]): Positi
   return joinSegments(splitLines(lines));
 }
 
-/** Groups the segments of hiking trails by trail key, with their names tidied. */
+/** Groups the segments of hiking trails by trail key, with their names formatted. */
 export function groupTrailSegments(segments: TrailSegment[]): Map<string, TrailSegment[]> {
   const segmentsByRawName = groupBy(segments.filter(isHikingSegment), segment => segment.name);
   const namedSegments = [...segmentsByRawName].flatMap(([rawName, group]) => {
-    const name = tidyMappedName(rawName);
+    const name = formatMappedName(rawName);
     if (!isHikeName(rawName) || !isHikeName(name)) return [];
     const key = getTrailKey(name);
     return group.map(segment => ({ ...segment, name, key }));

@@ -40,6 +40,6 @@ it.each([
   ["Gates Of The Arctic", "Gates of the Arctic"],
   ["Wrangell - St Elias", "Wrangell–St. Elias"],
   ["Haleakalā", "Haleakalā"],
-])("tidies %j to %j", (name, expectedName) => {
+])("formats %j as %j", (name, expectedName) => {
   expect(buildParks([createUnit("test", name)])[0].name).toBe(expectedName);
 });

@@ -15,7 +15,7 @@ function isNationalPark({ designation, parkCode }: UnitRecord): boolean {
   return designation.includes("National Park") || IRREGULAR_PARK_CODES.includes(parkCode);
 }
 
-function tidyParkName(name: string): string {
+function formatParkName(name: string): string {
   return name
     .replace(/\s+/g, " ")
     .trim()
@@ -28,11 +28,11 @@ function convertUnit({ position, ...unit }: UnitRecord): Park[] {
   const park = {
     ...unit,
     id: unit.parkCode,
-    name: tidyParkName(unit.name || unit.fullName).replace(
+    name: formatParkName(unit.name || unit.fullName).replace(
       /^National Park of | National Park.*$/,
       "",
     ),
-    fullName: tidyParkName(unit.fullName),
+    fullName: formatParkName(unit.fullName),
     lat: position?.[1] ?? null,
     lon: position?.[0] ?? null,
   };

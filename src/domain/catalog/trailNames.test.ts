@@ -1,4 +1,4 @@
-import { getTrailKey, tidyMappedName, tidyTitle } from "./trailNames";
+import { getTrailKey, formatMappedName, formatHikeTitle } from "./trailNames";
 
 it.each([
   ["  CEDAR RIVER  TRAIL ", "Cedar River Trail"],
@@ -17,8 +17,8 @@ it.each([
   ["LIttle Mcbride Cutofff Trail", "Little McBride Cutoff Trail"],
   ["Mine Road extension", "Mine Road Extension"],
   [" ", ""],
-])("tidies the mapped name %j to %j", (rawName, expectedName) => {
-  expect(tidyMappedName(rawName)).toBe(expectedName);
+])("formats the mapped name %j as %j", (rawName, expectedName) => {
+  expect(formatMappedName(rawName)).toBe(expectedName);
 });
 
 it.each([
@@ -29,8 +29,8 @@ it.each([
   ["Riverside Walk", "Riverside Walk"],
   ["Ranch Hike", "Ranch"],
   ["Old Mill Self Guided Walk", "Old Mill Trail"],
-])("tidies the title %j to %j", (title, expectedName) => {
-  expect(tidyTitle(title)).toBe(expectedName);
+])("formats the title %j as %j", (title, expectedName) => {
+  expect(formatHikeTitle(title)).toBe(expectedName);
 });
 
 it("gives one key to names that differ in case, accents, punctuation and the word Trail", () => {

@@ -50,7 +50,7 @@ function collapseWhitespace(text: string): string {
   return text.slice(0, MAX_NAME_LENGTH).replace(/\s+/g, " ").trim();
 }
 
-function tidyName(rawName: string): string {
+function formatName(rawName: string): string {
   const name = collapseWhitespace(rawName);
   const titleCaseName = /[a-z]/.test(name)
     ? name.replace(MISCASED_WORD, convertToTitleCase)
@@ -66,14 +66,14 @@ function tidyName(rawName: string): string {
 }
 
 /** "BOGACHIEL RIVER TR" becomes "Bogachiel River Trail", and "Bright Angel" gains "Trail". */
-export function tidyMappedName(rawName: string): string {
-  const name = tidyName(rawName);
+export function formatMappedName(rawName: string): string {
+  const name = formatName(rawName);
   return name === "" || PATH_NOUN.test(name) ? name : `${name} Trail`;
 }
 
 /** "Hike to Abrams Falls" becomes "Abrams Falls", and "Mist Trailhead at X" becomes "Mist Trail". */
-export function tidyTitle(title: string): string {
-  return tidyName(
+export function formatHikeTitle(title: string): string {
+  return formatName(
     collapseWhitespace(title)
       .replace(/ with .*$/, "")
       .replace(/ Trailhead(?: (?:at|from) .*)?$/i, " Trail")

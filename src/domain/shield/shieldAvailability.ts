@@ -17,6 +17,10 @@ export function getShieldAvailability(
   return authorization === "denied" ? "denied" : "notAsked";
 }
 
+export function hasSelectedItems(selection: ShieldSelection): boolean {
+  return getSelectionAvailability(selection) !== "noSelection";
+}
+
 function getSelectionAvailability(selection: ShieldSelection): ShieldAvailability {
   const largestCount = Math.max(
     selection.applicationCount,

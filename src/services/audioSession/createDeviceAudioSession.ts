@@ -1,7 +1,7 @@
 import { createEmitter } from "../../helpers/createEmitter";
+import { applyTimeout } from "../applyTimeout";
 import type { AudioEvent } from "../sound/SoundPlayer";
 import type { Spec } from "../specs/NativeAudioSession";
-import { withTimeout } from "../withTimeout";
 import type { AudioSession } from "./AudioSession";
 
 /** No API reads silent mode, but in silent mode the 500 ms system sound completes at once. */
@@ -28,7 +28,7 @@ export function createDeviceAudioSession(native: Spec): AudioSession {
     deactivate: () => native.deactivate(),
     async isSilentModeOn() {
       try {
-        return await withTimeout(detectSilentMode(), SILENT_CHECK_TIMEOUT_MS, "detectSilentMode");
+        return await applyTimeout(detectSilentMode(), SILENT_CHECK_TIMEOUT_MS, "detectSilentMode");
       } catch (error) {
         console.warn(error);
         return false;

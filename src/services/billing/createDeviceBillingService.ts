@@ -1,7 +1,7 @@
 import { createEmitter } from "../../helpers/createEmitter";
 import type { Plan, StoreEntitlement } from "../../types/billing";
+import { applyTimeout } from "../applyTimeout";
 import type { NativeProduct, Spec } from "../specs/NativeBilling";
-import { withTimeout } from "../withTimeout";
 import type { BillingService } from "./BillingService";
 import { PRODUCT_IDS } from "./productIds";
 
@@ -24,7 +24,7 @@ export function createDeviceBillingService(native: Spec): BillingService {
   const entitlementChanges = createEmitter<StoreEntitlement>();
 
   async function getPlans(): Promise<Plan[]> {
-    const products = await withTimeout(
+    const products = await applyTimeout(
       native.getProducts(PRODUCT_IDS),
       STORE_TIMEOUT_MS,
       "getProducts",
@@ -35,7 +35,7 @@ export function createDeviceBillingService(native: Spec): BillingService {
   }
 
   async function getEntitlement(): Promise<StoreEntitlement> {
-    const entitlements = await withTimeout(
+    const entitlements = await applyTimeout(
       native.getEntitlements(),
       STORE_TIMEOUT_MS,
       "getEntitlements",

@@ -1,5 +1,4 @@
 export interface PickedFile {
-  name: string;
   sizeBytes: number;
   /** Decodes the file as UTF-8. */
   readText(): Promise<string>;

@@ -54,7 +54,6 @@ export function createDeviceFiles(): Files {
 
     let text: Promise<string> | undefined;
     return {
-      name: path.slice(path.lastIndexOf("/") + 1),
       sizeBytes: (await stat(path)).size,
       readText: () => (text ??= readFile(path, "utf8").finally(removeCopy)),
     };

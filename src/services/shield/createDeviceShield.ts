@@ -1,3 +1,4 @@
+import { hasSelectedItems } from "../../domain/shield/shieldAvailability";
 import { createEmitter } from "../../helpers/createEmitter";
 import type { ShieldStatus } from "../../types/shield";
 import type { Spec } from "../specs/NativeShield";
@@ -29,8 +30,9 @@ export function createDeviceShield(native: Spec): Shield {
    */
   async function restoreAuthorization() {
     const { authorization, selection } = await getStatus();
-    const hasSelection = Object.values(selection).some(count => count > 0);
-    if (authorization === "checking" && hasSelection) await native.requestAuthorization();
+    if (authorization === "checking" && hasSelectedItems(selection)) {
+      await native.requestAuthorization();
+    }
   }
 
   async function finishChecking() {

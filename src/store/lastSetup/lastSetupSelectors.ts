@@ -1,5 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { isFinished, type AttemptProgress } from "../../domain/progress/attemptProgress";
+import {
+  getRemainingDistanceSec,
+  isFinished,
+  type AttemptProgress,
+} from "../../domain/progress/attemptProgress";
 import { getLengthSec } from "../../domain/progress/distance";
 import { suggestNextTrails } from "../../domain/progress/suggestNextTrails";
 import type { TrailSnapshot } from "../../types/trail";
@@ -28,7 +32,7 @@ export const selectPlannedWalk = createSelector(
     if (!progress || isFinished(progress)) {
       return { trail, remainingDistanceSec: getLengthSec(trail), isRestart: Boolean(progress) };
     }
-    const remainingDistanceSec = progress.lengthSec - progress.distanceSec;
+    const remainingDistanceSec = getRemainingDistanceSec(progress);
     return { trail: progress.attempt.trail, remainingDistanceSec, isRestart: false };
   },
 );

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as z from "zod/mini";
+import { hasSelectedItems } from "../../domain/shield/shieldAvailability";
 import { shieldStatusChanged } from "../device/deviceSlice";
 
 export const settingsSchema = z.object({
@@ -41,7 +42,7 @@ export const settingsSlice = createSlice({
     builder.addCase(shieldStatusChanged, (state, { payload }) => {
       if (payload.authorization !== "approved") return;
       // With no selection, the next launch cannot confirm the approval and must not call it revoked.
-      state.shieldWasApproved = Object.values(payload.selection).some(count => count > 0);
+      state.shieldWasApproved = hasSelectedItems(payload.selection);
     }),
 });
 

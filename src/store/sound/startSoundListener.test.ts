@@ -17,7 +17,7 @@ const RESUMABLE_END = { type: "interruptionEnded", shouldResume: true };
 
 async function openSoundStore(scenario = "session-running") {
   const { store, services } = await openTestStore({ scenario });
-  const withFlush = change => async argument => {
+  const appendFlush = change => async argument => {
     await change(argument);
     await flushAsyncWork();
   };
@@ -25,10 +25,10 @@ async function openSoundStore(scenario = "session-running") {
     store,
     player: services.soundPlayer,
     getPlayingSoundId: () => services.soundPlayer.state.playingSoundId,
-    dispatch: withFlush(store.dispatch),
-    emitEvent: withFlush(event => services.soundPlayer.emit(event)),
-    advanceTime: withFlush(durationMs => services.clock.advance(durationMs)),
-    changeActivity: withFlush(activity => services.system.changeActivity(activity)),
+    dispatch: appendFlush(store.dispatch),
+    emitEvent: appendFlush(event => services.soundPlayer.emit(event)),
+    advanceTime: appendFlush(durationMs => services.clock.advance(durationMs)),
+    changeActivity: appendFlush(activity => services.system.changeActivity(activity)),
   };
 }
 

@@ -1,5 +1,5 @@
 /** Settles like `promise`, or rejects if `promise` is still pending after `timeoutMs`. */
-export function withTimeout<Value>(
+export function applyTimeout<Value>(
   promise: Promise<Value>,
   timeoutMs: number,
   operationName: string,
