@@ -15,9 +15,7 @@ export function StorageRecoveryScreen({ failures, isRetrying, onRetry }: Props) 
   const isOnlyCorrupt = failures.every(failure => failure.status === "corrupt");
   return (
     <Screen
-      footer={
-        isOnlyCorrupt && <CorruptDataActions corruptSlices={failures} onSetAside={onRetry} />
-      }>
+      footer={isOnlyCorrupt && <CorruptDataActions corruptSlices={failures} onReset={onRetry} />}>
       <EmptyState
         illustration="recovery"
         {...describeFailures(failures)}

@@ -62,7 +62,7 @@ const createStyles = ({ colors }: Theme) =>
       paddingHorizontal: spacing.lg,
       borderRadius: radius.md,
       borderWidth: size.border,
-      borderColor: colors.border,
+      borderColor: colors.control,
       backgroundColor: colors.surface,
     },
     focused: { borderColor: colors.accent },

@@ -1,12 +1,12 @@
 import { useMemo, useState } from "react";
 import { useServices } from "../../hooks/useServices";
 import type { CorruptSlice } from "../../store/persistence/readSlice";
-import { setAsideSlice } from "../../store/persistence/setAsideSlice";
+import { resetCorruptSlice } from "../../store/persistence/resetCorruptSlice";
 import { Button } from "../Common/Button";
 import { ButtonRow } from "../Common/ButtonRow";
 import { ConfirmSheet } from "../Common/ConfirmSheet";
 import { Notice } from "../Common/Notice";
-import { describeSetAside } from "./recoveryTexts";
+import { describeSliceReset } from "./recoveryTexts";
 
 const COPY_FILE_NAME = "focus-timer-trails-damaged-data.json";
 
@@ -17,7 +17,7 @@ const NOTICES = {
     tone: "error",
     message: "The copy wasn’t saved. Try again, or choose another place for it.",
   },
-  setAsideFailed: {
+  resetFailed: {
     icon: "content-save-alert-outline",
     tone: "error",
     message: "That didn’t finish, and nothing was lost. Your iPhone may be out of space.",
@@ -27,15 +27,15 @@ const NOTICES = {
 interface Props {
   corruptSlices: CorruptSlice[];
   /** Called when the storage can be opened again. */
-  onSetAside: () => void;
+  onReset: () => void;
 }
 
-export function CorruptDataActions({ corruptSlices, onSetAside }: Props) {
+export function CorruptDataActions({ corruptSlices, onReset }: Props) {
   const services = useServices();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const [isSettingAside, setIsSettingAside] = useState(false);
   const [noticeName, setNoticeName] = useState<keyof typeof NOTICES | null>(null);
-  const effects = useMemo(() => corruptSlices.map(describeSetAside).join(" "), [corruptSlices]);
+  const effects = useMemo(() => corruptSlices.map(describeSliceReset).join(" "), [corruptSlices]);
 
   async function saveCopy(): Promise<void> {
     setNoticeName(null);
@@ -49,14 +49,14 @@ export function CorruptDataActions({ corruptSlices, onSetAside }: Props) {
     }
   }
 
-  async function setAsideSlices(): Promise<void> {
+  async function resetCorruptSlices(): Promise<void> {
     setNoticeName(null);
     setIsSettingAside(true);
     try {
-      for (const { sliceName } of corruptSlices) await setAsideSlice(services, sliceName);
-      onSetAside();
+      for (const { sliceName } of corruptSlices) await resetCorruptSlice(services, sliceName);
+      onReset();
     } catch {
-      setNoticeName("setAsideFailed");
+      setNoticeName("resetFailed");
     }
     setIsSettingAside(false);
   }
@@ -79,7 +79,7 @@ export function CorruptDataActions({ corruptSlices, onSetAside }: Props) {
         message={`${effects} The damaged data stays on this iPhone, but the app won’t use it.`}
         confirmLabel="Continue with what’s left"
         onClose={() => setIsConfirmOpen(false)}
-        onConfirm={() => void setAsideSlices()}
+        onConfirm={() => void resetCorruptSlices()}
       />
     </>
   );

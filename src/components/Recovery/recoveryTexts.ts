@@ -45,8 +45,8 @@ export function describeFailures(failures: ReadFailure[]): { title: string; mess
   };
 }
 
-/** Describes what `setAsideSlice` does to a slice. */
-export function describeSetAside({ sliceName, text }: CorruptSlice): string {
+/** Describes what `resetCorruptSlice` does to a slice. */
+export function describeSliceReset({ sliceName, text }: CorruptSlice): string {
   if (sliceName !== "history") return SET_ASIDE_EFFECTS[sliceName];
   const sessionCount = salvageHistory(text).sessions.length;
   if (sessionCount === 0) return "No hikes could be read, so your history will start empty.";

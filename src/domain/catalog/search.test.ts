@@ -18,6 +18,7 @@ it.each([
   ["UT", UTAH_PARK_IDS],
   ["wyoming", ["grte", "yell"]],
   ["gettysburg", []],
+  ["富士山", []],
 ])("finds %j", (query, expectedIds) => {
   expect(searchParks(parks, query).map(park => park.id)).toEqual(expectedIds);
 });

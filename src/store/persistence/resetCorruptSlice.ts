@@ -9,7 +9,7 @@ import { getStorageKey, type StoredSliceName } from "./storedSlices";
  * Copies the corrupt text of a slice to a key of its own, and only then replaces it: history with
  * its valid records, any other slice with nothing. A key that is not corrupt stays as it is.
  */
-export async function setAsideSlice(
+export async function resetCorruptSlice(
   { storage, clock }: AppServices,
   sliceName: StoredSliceName,
 ): Promise<void> {
