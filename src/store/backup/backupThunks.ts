@@ -6,9 +6,8 @@ import {
 import { mergeHistory } from "../../domain/backup/mergeHistory";
 import { parseBackup } from "../../domain/backup/parseBackup";
 import { serializeHistoryCsv } from "../../domain/backup/serializeHistoryCsv";
-import { getLocalDate } from "../../domain/calendar/localDate";
 import { compareHistories, type HistoryDifference } from "../../domain/journey/compareHistories";
-import type { Clock } from "../../services/clock/Clock";
+import { getTodayDate } from "../../services/clock/getTodayDate";
 import type { History } from "../../types/history";
 import { selectHistory } from "../history/historySelectors";
 import { historyImported } from "../history/historySlice";
@@ -28,11 +27,6 @@ type PreviewResult =
   | { status: "refused"; failure: BackupFailure }
   | { status: "nothingNew" }
   | { status: "ready"; preview: ImportPreview };
-
-function getTodayDate(clock: Clock): string {
-  const nowMs = clock.getNowMs();
-  return getLocalDate(nowMs, clock.getUtcOffsetMin(nowMs));
-}
 
 /** Offers the history in the share sheet. */
 export function exportHistory(
